@@ -1,0 +1,43 @@
+import { z } from 'zod';
+import { canonicalCheckNumber } from '../check-number';
+import { text } from './fields';
+import { route } from './route';
+
+export const checkNumber = text(40, 'Enter the check number.').refine(
+  (printed) => canonicalCheckNumber(printed) !== '',
+  'Enter the check number.',
+);
+
+const cents = z.int('Use whole cents.').min(0).max(1_000_000_000);
+const moment = z.iso
+  .datetime({ offset: true, message: 'Use an ISO 8601 time with a zone.' })
+  .regex(/^2[01]/, 'Use a year from 2000 to 2199.');
+
+/** The one record that every register format becomes. */
+export const checkSchema = z.object({
+  id: text(200, 'Give the check an id.'),
+  number: checkNumber,
+  status: z.enum(['open', 'closed', 'voided']),
+  openedAt: moment,
+  closedAt: moment.nullish(),
+  updatedAt: moment,
+  /** With tax and service charge, without a voluntary tip, before refunds. */
+  totalCents: cents,
+  subtotalCents: cents.nullish(),
+  tipCents: cents.nullish(),
+  refundedCents: cents.nullish(),
+});
+export type Check = z.infer<typeof checkSchema>;
+
+export const checkBatchSchema = z.object({ checks: z.array(checkSchema).max(1000) });
+
+export const checkRoutes = {
+  receive: route({
+    method: 'POST',
+    path: '/pos/checks',
+    access: 'signed',
+    summary: 'Checks from the register, signed as in the Standard Webhooks spec',
+    body: checkBatchSchema,
+    response: z.object({ added: z.int(), updated: z.int(), unchanged: z.int() }),
+  }),
+};

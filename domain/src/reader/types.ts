@@ -1,0 +1,32 @@
+import type { Day } from '../calendar';
+
+export interface Point {
+  x: number;
+  y: number;
+}
+
+/** One recognised line, in ML Kit's shape. Android may give neither box. */
+export interface RecognisedLine {
+  text: string;
+  frame?: { left: number; top: number; width: number; height: number };
+  /** Clockwise from the text's top left. */
+  cornerPoints?: readonly Point[];
+}
+
+/** A value, and the line that it was read from, so that the app can outline it on the photo. */
+export interface Found<Value> {
+  value: Value;
+  line: RecognisedLine;
+}
+
+/** Candidates are ranked best first, three at most. What was not found is empty or null. */
+export interface Reading {
+  checkNumbers: Found<string>[];
+  totalsCents: Found<number>[];
+  date: Found<Day> | null;
+}
+
+export interface ReadOptions {
+  /** What the venue's receipts print before the check number. */
+  checkLabel?: string | null;
+}
