@@ -1,0 +1,71 @@
+// The sums that a receipt shows. They hold even where its labels are garbled or on the wrong row.
+import type { Role } from './amount-roles';
+import type { Entry } from './entries';
+
+/** `result` is `base` with `extras` added: taxes, charges and tips, less discounts. */
+export interface Sum {
+  base: Entry;
+  extras: Entry[];
+  result: Entry;
+}
+
+/** How many amounts may stand between a subtotal and its total. */
+const MAX_EXTRAS = 6;
+/** Tax and service together stay under this share of a subtotal; a second dish often does not. */
+const MAX_UNLABELLED_SHARE = 0.35;
+const ADDED_ROLES: Role[] = ['tax', 'charge', 'tip'];
+
+const signed = ({ cents, isNegative, role }: Entry) =>
+  role === 'discount' || (isNegative && role === 'other') ? -cents : cents;
+
+const addUp = (entries: readonly Entry[]) => entries.reduce((sum, e) => sum + signed(e), 0);
+
+/** All of them, or all but one: "Total tax" repeats the taxes, and a discount may be a mere note. */
+function extrasWorth(difference: number, between: Entry[]): Entry[] | undefined {
+  const surplus = addUp(between) - difference;
+  if (surplus === 0) return between;
+  const spare = between.find((entry) => signed(entry) === surplus);
+  if (spare) return between.filter((entry) => entry !== spare);
+  const labelled = between.filter(({ role }) => ADDED_ROLES.includes(role));
+  return addUp(labelled) === difference ? labelled : undefined;
+}
+
+function looksLikeExtras(base: Entry, extras: Entry[]): boolean {
+  if (base.role === 'subtotal' || extras.some(({ role }) => ADDED_ROLES.includes(role)))
+    return true;
+  return Math.abs(addUp(extras)) <= base.cents * MAX_UNLABELLED_SHARE;
+}
+
+export function findSums(entries: readonly Entry[]): Sum[] {
+  return entries.flatMap((result, end) => {
+    const above = entries.slice(Math.max(0, end - MAX_EXTRAS - 1), end);
+    return above.flatMap((base, at) => {
+      if (base.cents === result.cents) return [];
+      const extras = extrasWorth(result.cents - base.cents, above.slice(at + 1));
+      const isSum = extras?.every((e) => signed(e) < base.cents) && looksLikeExtras(base, extras);
+      return extras && isSum ? [{ base, extras, result }] : [];
+    });
+  });
+}
+
+/** What was handed over less the change, for each change given. */
+export function findCashPayments(entries: readonly Entry[]): { tendered: Entry; cents: number }[] {
+  return entries.flatMap((change, at) => {
+    if (change.role !== 'change' || change.cents === 0) return [];
+    const above = entries.slice(Math.max(0, at - MAX_EXTRAS), at);
+    const tendered = above.findLast(({ role }) => role === 'cash') ?? above.at(-1);
+    return tendered ? [{ tendered, cents: tendered.cents - change.cents }] : [];
+  });
+}
+
+/** The last subtotal with the taxes and charges under it: the total, where that cannot be read. */
+export function impliedTotal(entries: readonly Entry[]): Entry | undefined {
+  const at = entries.findLastIndex(
+    ({ role }, index) => role === 'subtotal' && entries[index + 1]?.role === 'tax',
+  );
+  const subtotal = entries[at];
+  if (!subtotal) return undefined;
+  const below = entries.slice(at + 1);
+  const end = below.findIndex(({ role }) => role !== 'tax' && role !== 'charge');
+  return { ...subtotal, cents: subtotal.cents + addUp(end < 0 ? below : below.slice(0, end)) };
+}

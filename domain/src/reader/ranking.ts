@@ -1,0 +1,29 @@
+import type { Found } from './types';
+
+export interface Candidate<Value> extends Found<Value> {
+  score: number;
+}
+
+const MAX_OFFERED = 3;
+
+/**
+ * The best few distinct values. A value counts at its best sighting, and gains `repeatBonus` once
+ * if it is seen again. Of equals, the first printed wins. A score of zero or less is not offered.
+ */
+export function rank<Value>(
+  candidates: readonly Candidate<Value>[],
+  repeatBonus: number,
+  keyOf: (value: Value) => unknown = (value) => value,
+): Found<Value>[] {
+  const seen = new Map<unknown, { best: Candidate<Value>; bonus: number }>();
+  for (const candidate of candidates.filter(({ score }) => score > 0)) {
+    const key = keyOf(candidate.value);
+    const earlier = seen.get(key)?.best;
+    const best = earlier && earlier.score >= candidate.score ? earlier : candidate;
+    seen.set(key, { best, bonus: earlier ? repeatBonus : 0 });
+  }
+  return [...seen.values()]
+    .sort((a, b) => b.best.score + b.bonus - (a.best.score + a.bonus))
+    .slice(0, MAX_OFFERED)
+    .map(({ best: { value, line } }) => ({ value, line }));
+}
