@@ -1,0 +1,61 @@
+import { signInSchema } from '@loyalty/domain/api/auth';
+import { router } from 'expo-router';
+import { WelcomeCard } from '@/components/auth/WelcomeCard';
+import { Screen } from '@/components/layout/Screen';
+import { FormError, PasswordField, TextField } from '@/components/shared/fields';
+import { Notice } from '@/components/shared/Notice';
+import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { VENUE_NAME } from '@/constants/config';
+import { submitWith, useSchemaForm } from '@/hooks/useSchemaForm';
+import { useAppSelector } from '@/hooks/useStore';
+import { useSignInMutation } from '@/services/session';
+import { useVenueQuery } from '@/services/venue';
+
+export default function SignInScreen() {
+  const { data: venue } = useVenueQuery();
+  const hasExpired = useAppSelector((state) => state.session.hasExpired);
+  const [signIn] = useSignInMutation();
+  const form = useSchemaForm(signInSchema, { email: '', password: '' });
+  const submit = submitWith(form, (body) => signIn({ body }).unwrap());
+
+  return (
+    <Screen title="Sign in" subtitle={venue?.name ?? VENUE_NAME} back={false}>
+      {hasExpired ? (
+        <Notice message="You were signed out. Sign in again to continue." />
+      ) : (
+        <WelcomeCard />
+      )}
+      <Card className="gap-4">
+        <TextField
+          control={form.control}
+          name="email"
+          label="E-mail"
+          inputMode="email"
+          autoComplete="email"
+          autoCapitalize="none"
+          autoCorrect={false}
+          returnKeyType="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => form.setFocus('password')}
+        />
+        <PasswordField
+          control={form.control}
+          name="password"
+          label="Password"
+          autoComplete="current-password"
+          returnKeyType="go"
+          onSubmitEditing={submit}
+        />
+        <FormError control={form.control} />
+        <Button
+          label="Sign in"
+          needsNetwork
+          isLoading={form.formState.isSubmitting}
+          onPress={submit}
+        />
+      </Card>
+      <Button label="Create an account" variant="outline" onPress={() => router.push('/sign-up')} />
+    </Screen>
+  );
+}

@@ -1,0 +1,3 @@
+export function OpenClaims() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function OpeningHours() {
+  return null;
+}

@@ -1,0 +1,1 @@
+export { ErrorBoundary as CrashScreen } from 'expo-router';

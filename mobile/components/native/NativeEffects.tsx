@@ -1,0 +1,3 @@
+export function NativeEffects() {
+  return null;
+}

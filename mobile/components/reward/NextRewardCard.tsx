@@ -1,0 +1,3 @@
+export function NextRewardCard() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function OpenCodes() {
+  return null;
+}

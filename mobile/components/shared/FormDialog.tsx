@@ -1,0 +1,91 @@
+import { useState, type ReactNode } from 'react';
+import { useFormState, type FieldValues } from 'react-hook-form';
+import { Button } from '@/components/ui/button';
+import { Modal } from '@/components/ui/modal';
+import { Text } from '@/components/ui/text';
+import { submitWith, type Form } from '@/hooks/useSchemaForm';
+import { FormError } from './fields';
+
+interface FormDialogProps<Input extends FieldValues, Output> {
+  /** Leave it out and mount the dialog only while it is open: each opening gets a fresh form. */
+  isOpen?: boolean;
+  title: string;
+  form: Form<Input, Output>;
+  submitLabel?: string;
+  destructive?: boolean;
+  /** The dialog closes when this resolves, and shows the failure when it rejects: use `unwrap()`. */
+  onSubmit: (values: Output) => unknown;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+export function FormDialog<Input extends FieldValues, Output>({
+  isOpen = true,
+  title,
+  form,
+  submitLabel = 'Save',
+  destructive,
+  onSubmit,
+  onClose,
+  children,
+}: FormDialogProps<Input, Output>) {
+  const { isDirty, isSubmitting } = useFormState({ control: form.control });
+  const [isAskingToDiscard, setIsAskingToDiscard] = useState(false);
+
+  function close() {
+    setIsAskingToDiscard(false);
+    onClose();
+  }
+
+  // A stray tap on the backdrop must not lose what was typed.
+  function dismiss() {
+    if (isSubmitting) return;
+    if (isDirty) setIsAskingToDiscard(true);
+    else close();
+  }
+
+  const submit = submitWith(form, async (values) => {
+    await onSubmit(values);
+    close();
+  });
+
+  const footer = isAskingToDiscard ? (
+    <>
+      <Text role="alert" bold className="w-full">
+        Discard what you entered?
+      </Text>
+      <Button
+        label="Keep editing"
+        variant="outline"
+        className="grow"
+        onPress={() => setIsAskingToDiscard(false)}
+      />
+      <Button label="Discard" destructive className="grow" onPress={close} />
+    </>
+  ) : (
+    <>
+      <FormError control={form.control} className="w-full" />
+      <Button
+        label="Cancel"
+        variant="outline"
+        className="grow"
+        isDisabled={isSubmitting}
+        onPress={close}
+      />
+      <Button
+        label={submitLabel}
+        className="max-w-full grow"
+        destructive={destructive}
+        needsNetwork
+        isLoading={isSubmitting}
+        onPress={submit}
+      />
+    </>
+  );
+
+  return (
+    <Modal isOpen={isOpen} title={title} onClose={dismiss} footer={footer}>
+      {children}
+    </Modal>
+  );
+}

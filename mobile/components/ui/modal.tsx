@@ -1,0 +1,64 @@
+import type { ReactNode } from 'react';
+import {
+  KeyboardAvoidingView,
+  Modal as NativeModal,
+  Pressable,
+  ScrollView,
+  View,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Heading } from './heading';
+
+export interface ModalProps {
+  isOpen: boolean;
+  title: string;
+  /** Asked for by the backdrop, Escape and Android's back button. */
+  onClose: () => void;
+  children?: ReactNode;
+  /** Buttons, which stay in view while the body scrolls. */
+  footer?: ReactNode;
+}
+
+export function Modal({ isOpen, title, onClose, children, footer }: ModalProps) {
+  const { top, bottom } = useSafeAreaInsets();
+  // Unmounted when closed, so that a caller may drop its data as it closes.
+  if (!isOpen) return null;
+  return (
+    <NativeModal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+        <View
+          className="flex-1 items-center justify-center bg-black/50 px-4"
+          style={{ paddingTop: top + 16, paddingBottom: bottom + 16 }}
+        >
+          <View className="z-10 w-full max-w-dialog shrink rounded-2xl bg-background-0 py-5">
+            <Heading size="xl" className="px-5 pb-2">
+              {title}
+            </Heading>
+            <ScrollView
+              className="shrink grow-0"
+              contentContainerClassName="gap-4 px-5 py-1"
+              keyboardShouldPersistTaps="handled"
+            >
+              {children}
+            </ScrollView>
+            {footer && <View className="flex-row flex-wrap gap-3 px-5 pt-4">{footer}</View>}
+          </View>
+          {/* Last in order, so that the focus starts inside the dialog. */}
+          <Pressable
+            accessible={false}
+            tabIndex={-1}
+            onPress={onClose}
+            className="absolute inset-0 web:cursor-default web:outline-none"
+          />
+        </View>
+      </KeyboardAvoidingView>
+    </NativeModal>
+  );
+}

@@ -1,0 +1,3 @@
+export function AddToWalletButton() {
+  return null;
+}

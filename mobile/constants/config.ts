@@ -1,0 +1,4 @@
+import Constants from 'expo-constants';
+
+export const VENUE_NAME: string = Constants.expoConfig?.extra?.venueName;
+export const APP_VERSION = Constants.expoConfig?.version;

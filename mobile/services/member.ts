@@ -1,0 +1,10 @@
+import { memberRoutes } from '@loyalty/domain/api/member';
+import { api, query } from './api';
+
+export const memberApi = api.injectEndpoints({
+  endpoints: (build) => ({
+    me: query(build, memberRoutes.me, { providesTags: ['Member'], keepOffline: true }),
+  }),
+});
+
+export const { useMeQuery } = memberApi;

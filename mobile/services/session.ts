@@ -1,0 +1,35 @@
+import { authRoutes, type Session } from '@loyalty/domain/api/auth';
+import type { Dispatch } from '@reduxjs/toolkit';
+import { signedOut, tokenReceived } from '@/store/session';
+import { api, mutation, requestFor } from './api';
+import { send } from './http';
+import { memberApi } from './member';
+
+/** The `onQueryStarted` of every mutation that answers a Session. */
+export async function openSession(
+  _: unknown,
+  { dispatch, queryFulfilled }: { dispatch: Dispatch; queryFulfilled: Promise<{ data: Session }> },
+) {
+  // The form that sent it shows a failure.
+  const session = await queryFulfilled.then(({ data }) => data).catch(() => undefined);
+  if (!session) return;
+  dispatch(
+    memberApi.util.upsertQueryEntries([
+      { endpointName: 'me', arg: undefined, value: session.member },
+    ]),
+  );
+  dispatch(tokenReceived(session.accessToken));
+}
+
+export const { useSignInMutation, useSignUpMutation } = api.injectEndpoints({
+  endpoints: (build) => ({
+    signIn: mutation(build, authRoutes.signIn, { onQueryStarted: openSession }),
+    signUp: mutation(build, authRoutes.signUp, { onQueryStarted: openSession }),
+  }),
+});
+
+/** A thunk. The device forgets the member at once, whether or not the server can be told. */
+export const signOut = () => (dispatch: Dispatch, getState: () => unknown) => {
+  void send(requestFor(authRoutes.signOut, undefined), { dispatch, getState });
+  dispatch(signedOut());
+};

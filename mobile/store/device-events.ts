@@ -1,0 +1,37 @@
+import type { Dispatch } from '@reduxjs/toolkit';
+import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from 'expo-network';
+import { AppState } from 'react-native';
+import { api } from '@/services/api';
+import { connectionChanged } from './connection';
+
+interface WatchedStore {
+  dispatch: Dispatch;
+  getState: () => { connection: { isOnline: boolean } };
+}
+
+/** Tells the store of the network and the foreground, so that it refetches. Returns the stop. */
+export function watchDevice({ dispatch, getState }: WatchedStore): () => void {
+  const { onFocus, onFocusLost, onOnline, onOffline } = api.internalActions;
+
+  const reportNetwork = ({ isConnected }: NetworkState) => {
+    // An unknown state counts as online: a request will tell.
+    const isOnline = isConnected !== false;
+    if (isOnline === getState().connection.isOnline) return;
+    dispatch(connectionChanged(isOnline));
+    dispatch(isOnline ? onOnline() : onOffline());
+  };
+  const readNetwork = () => getNetworkStateAsync().then(reportNetwork, () => reportNetwork({}));
+
+  void readNetwork();
+  const network = addNetworkStateListener(reportNetwork);
+  const foreground = AppState.addEventListener('change', (state) => {
+    // A suspended app hears of no network change.
+    if (state === 'active') void readNetwork().then(() => dispatch(onFocus()));
+    else dispatch(onFocusLost());
+  });
+
+  return () => {
+    network.remove();
+    foreground.remove();
+  };
+}

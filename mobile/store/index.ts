@@ -1,0 +1,62 @@
+import { combineReducers, configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
+import { persistStore } from 'redux-persist';
+import { api } from '@/services/api';
+import { readToken, writeToken } from '@/services/token-storage';
+import { venueApi } from '@/services/venue';
+import { clockSlice, venueClockRead } from './clock';
+import { connectionSlice } from './connection';
+import { draftsSlice } from './drafts';
+import { persisted, persistedApiReducer, resetAtSignOut } from './persistence';
+import { preferencesSlice } from './preferences';
+import { sessionRestored, sessionSlice, signedOut, tokenReceived } from './session';
+import { runSignOutCleanUps } from './sign-out';
+
+const createReducer = () =>
+  combineReducers({
+    session: sessionSlice.reducer,
+    connection: connectionSlice.reducer,
+    clock: persisted('clock', clockSlice.reducer),
+    drafts: persisted('drafts', resetAtSignOut(draftsSlice.reducer)),
+    preferences: persisted('preferences', resetAtSignOut(preferencesSlice.reducer)),
+    api: persistedApiReducer(),
+  });
+
+export function createAppStore() {
+  const { middleware, startListening } = createListenerMiddleware();
+  const store = configureStore({
+    reducer: createReducer(),
+    middleware: (defaults) =>
+      // Uploads pass blobs through actions, and redux-persist passes functions.
+      defaults({ serializableCheck: false, immutableCheck: false })
+        .prepend(middleware)
+        .concat(api.middleware),
+  });
+
+  startListening({ actionCreator: tokenReceived, effect: ({ payload }) => writeToken(payload) });
+  startListening({
+    matcher: venueApi.endpoints.venue.matchFulfilled,
+    effect: ({ payload }) => void store.dispatch(venueClockRead(payload)),
+  });
+  startListening({
+    actionCreator: signedOut,
+    effect: async () => {
+      store.dispatch(api.util.resetApiState());
+      await Promise.all([writeToken(null), persistor.flush(), runSignOutCleanUps()]);
+    },
+  });
+
+  const savedToken = readToken().catch(() => null);
+  const persistor = persistStore(store, null, async () => {
+    const token = await savedToken;
+    // Saved data can outlive its token, as when a backup is restored to another phone.
+    const { queries } = store.getState().api;
+    if (!token && 'me(undefined)' in queries) store.dispatch(signedOut());
+    store.dispatch(sessionRestored(token));
+  });
+
+  return store;
+}
+
+export type AppStore = ReturnType<typeof createAppStore>;
+export type RootState = ReturnType<AppStore['getState']>;
+export type AppDispatch = AppStore['dispatch'];

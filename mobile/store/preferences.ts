@@ -1,0 +1,7 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const preferencesSlice = createSlice({
+  name: 'preferences',
+  initialState: {},
+  reducers: {},
+});
