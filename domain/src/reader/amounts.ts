@@ -1,11 +1,9 @@
 // Sums of money within a line of text.
-import { asDigits, countDigits } from './spelling';
+import { asDigits, countDigits, type Span } from './spelling';
 
-export interface Amount {
+export interface Amount extends Span {
   cents: number;
   isNegative: boolean;
-  start: number;
-  end: number;
 }
 
 const DIGIT = '[\\dOoIlSB]';
@@ -38,15 +36,10 @@ export function isBareAmount(text: string): boolean {
   return amount !== undefined && text.length - (amount.end - amount.start) <= 3;
 }
 
-/** "48 53", "48:53" or "$4853" at the end of a row: an amount only where a label promises one. */
+/** "48 53", "48-53" or "4853" at the end of a row: an amount only where a label promises one. */
 export function amountWithoutPoint(text: string): Amount | undefined {
-  const match = /(?<![\d.,:/#-])\$? ?(\d{1,4})[ :;'-]?(\d\d)$/.exec(text);
+  const match = /(?<![\d.,/#]|\d[:A-Z-]|# )(\d{1,4})[.,:;'-]? {0,2}(\d\d)$/.exec(text);
   if (!match) return undefined;
   const cents = Number(`${match[1]}${match[2]}`);
-  return {
-    cents,
-    isNegative: false,
-    start: text.length - match[0].trim().length,
-    end: text.length,
-  };
+  return { cents, isNegative: false, start: match.index, end: text.length };
 }

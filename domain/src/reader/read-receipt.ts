@@ -1,7 +1,7 @@
-import { findCheckNumbers } from './check-number';
-import { findDate } from './date';
-import { rebuildRows } from './rows';
-import { findTotals } from './total';
+import { findCheckNumbers } from './number/find-check-numbers';
+import { findDate } from './date/find-date';
+import { rebuildRows } from './layout/rows';
+import { findTotals } from './total/find-totals';
 import type { Reading, ReadOptions, RecognisedLine } from './types';
 
 /** Reads the check number, the total and the date from a photo's recognised lines, in any order. */

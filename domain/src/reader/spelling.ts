@@ -1,5 +1,10 @@
 // Patterns that forgive what text recognition does to thermal print.
 
+export interface Span {
+  start: number;
+  end: number;
+}
+
 /** Twice the widest receipt. The cut bounds the work that any pattern can do. */
 const MAX_LINE_LENGTH = 160;
 
@@ -36,7 +41,13 @@ const anyOf = (patterns: string[]) => `(?:${patterns.join('|')})`;
 
 /** The source of a pattern for any of the comma-separated phrases, with lookalikes and any spacing. */
 export const spelled = (phrases: string): string =>
-  anyOf(phrases.split(',').map((phrase) => lettersOf(phrase).join('[ .-]{0,2}')));
+  anyOf(phrases.split(',').map((phrase) => lettersOf(phrase).join("[ ./()'&-]{0,2}")));
+
+/** A digit in the last place is left alone: it begins the value that follows. */
+const withOneWrong = (letters: string[], wrong: number) =>
+  letters
+    .map((letter, at) => (at !== wrong ? letter : at < letters.length - 1 ? '\\w?' : '[a-z]?'))
+    .join(' ?');
 
 /** As `spelled`, and one letter of a longer phrase may be wrong or missing. */
 export const garbled = (phrases: string): string =>
@@ -46,13 +57,13 @@ export const garbled = (phrases: string): string =>
       .split(',')
       .map(lettersOf)
       .filter((letters) => letters.length >= MIN_GARBLED_LENGTH)
-      .flatMap((letters) =>
-        letters.map((_, wrong) => letters.map((c, at) => (at === wrong ? '\\w?' : c)).join(' ?')),
-      ),
+      .flatMap((letters) => letters.map((_, wrong) => withOneWrong(letters, wrong))),
   ]);
 
+export const startsWord = (source: string): string => `(?<![a-z])(?:${source})`;
+
 /** As `spelled`, but not inside a longer word. */
-export const word = (phrases: string): string => `(?<![a-z])${spelled(phrases)}(?![a-z])`;
+export const word = (phrases: string): string => `${startsWord(spelled(phrases))}(?![a-z])`;
 
 /** A pattern that matches any of the sources, in either case. */
 export const pattern = (...sources: string[]): RegExp => new RegExp(sources.join('|'), 'i');
@@ -71,10 +82,17 @@ const DIGIT_LOOKALIKES: Record<string, string> = {
   B: '8',
 };
 
-/** The source of a pattern for a digit, or a letter that is mistaken for one. */
-export const DIGIT = `[\\d${Object.keys(DIGIT_LOOKALIKES).join('')}]`;
-
 export const asDigits = (text: string): string =>
   text.replace(/[a-z]/gi, (c) => DIGIT_LOOKALIKES[c] ?? DIGIT_LOOKALIKES[c.toUpperCase()] ?? c);
 
 export const countDigits = (text: string): number => text.replace(/\D/g, '').length;
+
+/** Covers what has been read already, and keeps every other character in its place. */
+export const cover = (text: string, { start, end }: Span): string =>
+  text.slice(0, start) + '~'.repeat(end - start) + text.slice(end);
+
+export const spansOf = (text: string, expression: RegExp): Span[] =>
+  [...text.matchAll(expression)].map(({ 0: found, index }) => ({
+    start: index,
+    end: index + found.length,
+  }));

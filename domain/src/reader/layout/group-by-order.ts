@@ -1,7 +1,10 @@
 // Joins lines into rows when there are no boxes, from their order alone.
-import { amountsIn, isBareAmount } from './amounts';
-import { tidy } from './spelling';
-import type { RecognisedLine } from './types';
+import { amountsIn, isBareAmount } from '../amounts';
+import { tidy } from '../spelling';
+import type { RecognisedLine } from '../types';
+
+/** A field that has its value: "Check 137". */
+const ENDS_WITH_NUMBER = /(?:^|[#\d] ?)\d\d$/;
 
 /**
  * Engines give a column of labels and then its column of amounts, each perhaps one line long. So a
@@ -27,7 +30,7 @@ export function groupByOrder(lines: readonly RecognisedLine[]): RecognisedLine[]
     if (amounts.length > 0) pairColumns();
     const row = [line];
     rows.push(row);
-    if (amountsIn(text).length === 0) labels.push(row);
+    if (amountsIn(text).length === 0 && !ENDS_WITH_NUMBER.test(text)) labels.push(row);
   }
   pairColumns();
   return rows;

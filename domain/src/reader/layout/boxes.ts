@@ -1,5 +1,5 @@
 // Where each line sits once the page is turned upright.
-import type { Point, RecognisedLine } from './types';
+import type { Point, RecognisedLine } from '../types';
 
 /** Lengths are in line heights, so that the photo's size does not matter. */
 export interface Box extends Point {

@@ -1,10 +1,10 @@
 // Picks the day of the visit from the dates on a receipt.
-import type { Day } from '../calendar';
-import { datesIn, hasTime } from './date-formats';
-import { rank } from './ranking';
-import { cellAt, type Row } from './rows';
-import { pattern, spelled, word } from './spelling';
-import type { Found } from './types';
+import type { Day } from '../../calendar';
+import { datesIn, hasTime } from './formats';
+import { rank } from '../ranking';
+import { cellAt, type Row } from '../layout/rows';
+import { pattern, spelled, word } from '../spelling';
+import type { Found } from '../types';
 
 const ANOTHER_OCCASION = pattern(
   spelled('expir, valid, until, through, sweepstake, offer, redeem, join us, good thru'),

@@ -2,8 +2,8 @@
 import { outlineOf, straighten } from './boxes';
 import { groupByOrder } from './group-by-order';
 import { groupByPosition } from './group-by-position';
-import { tidy } from './spelling';
-import type { RecognisedLine } from './types';
+import { tidy } from '../spelling';
+import type { RecognisedLine } from '../types';
 
 export interface Cell {
   line: RecognisedLine;
@@ -18,7 +18,7 @@ export interface Row {
 }
 
 /** Wider than any space within a line, so that rules can tell columns apart. */
-export const CELL_GAP = '  ';
+const CELL_GAP = '  ';
 const MAX_CELLS_IN_ROW = 8;
 /** With fewer boxes than this, the engine's order says more than the boxes do. */
 const MIN_BOXED_SHARE = 0.9;

@@ -1,0 +1,24 @@
+// Ranks a receipt's identifiers as its check number.
+import { canonicalCheckNumber } from '../../check-number';
+import type { Row } from '../layout/rows';
+import { rank } from '../ranking';
+import type { Found } from '../types';
+import { toFieldRow } from './fields';
+import { findLabelled } from './labelled';
+import { labelsFor } from './labels';
+import { findCloverId, findUnlabelled } from './unlabelled';
+
+/** Enough to settle a tie, not to outrank a better label. */
+const REPEAT_BONUS = 0.4;
+
+export function findCheckNumbers(printed: readonly Row[], checkLabel: string): Found<string>[] {
+  const labels = labelsFor(checkLabel);
+  const candidates = printed
+    .map(toFieldRow)
+    .flatMap((row, index, rows) => [
+      ...labels.flatMap((label) => findLabelled(row, rows[index + 1], label)),
+      ...findUnlabelled(row, index, rows),
+      ...findCloverId(row),
+    ]);
+  return rank(candidates, REPEAT_BONUS, canonicalCheckNumber);
+}

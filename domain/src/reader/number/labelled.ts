@@ -1,0 +1,70 @@
+// Numbers that a label announces: beside it, or under it.
+import { cellAt } from '../layout/rows';
+import type { Candidate } from '../ranking';
+import type { FieldRow } from './fields';
+import { identifierAt, type Identifier } from './identifier';
+import { ENDS_WITH_PERSON, type NumberLabel } from './labels';
+
+const EVIDENCE = {
+  /** "Order #A12" is a number, where "Order: A12" may be a table. */
+  isMixedButNumbered: 3.5,
+  isUnderItsLabel: -2,
+  /** Card processors' references, and barcodes. */
+  isLong: -3,
+  isOnAPricedRow: -2,
+};
+const MAX_USUAL_DIGITS = 10;
+/** Shorter, a code that touches its label is the rest of a word: "Checkout2". */
+const MIN_GLUED_CODE_LENGTH = 8;
+/** "Check 1 of 2", "Order 10% off". */
+const COUNTS_SOMETHING = /^\d{1,2}(?:[ -]?of[ -]?\d| ?%)/i;
+
+function scoreOf({ value, kind }: Identifier, { scores }: NumberLabel, mark: string): number {
+  const score = scores[kind] ?? 0;
+  if (kind === 'digits') return score + (value.length > MAX_USUAL_DIGITS ? EVIDENCE.isLong : 0);
+  const isGlued = mark === '' && scores.letters === undefined && !/^\d/.test(value);
+  if (isGlued && (value.length < MIN_GLUED_CODE_LENGTH || /[a-z]{2}/.test(value))) return 0;
+  const isNumbered = /#|n/i.test(mark) && score < scores.digits;
+  return isNumbered ? Math.min(scores.digits, score + EVIDENCE.isMixedButNumbered) : score;
+}
+
+const wordsOf = (text: string) => [...text.matchAll(/[^\s#:]+/g)];
+
+/** Where the value stands in the next row: alone, or in its column under a row of headings. */
+function startBelow(row: FieldRow, labelStart: number, labelEnd: number, below: FieldRow) {
+  const [headings, values] = [wordsOf(row.text), wordsOf(below.text)];
+  if (below.hasAmount) return undefined;
+  if (values.length === 1 && labelEnd === row.text.length) return values[0]?.index;
+  const isTable = headings.length === values.length && !/\d/.test(row.text);
+  return isTable
+    ? values[headings.findIndex(({ index }) => index === labelStart)]?.index
+    : undefined;
+}
+
+export function findLabelled(
+  row: FieldRow,
+  below: FieldRow | undefined,
+  label: NumberLabel,
+): Candidate<string>[] {
+  if (row.text.search(label.expression) < 0) return [];
+  return [...row.text.matchAll(label.expression)].flatMap(({ 0: whole, 1: mark = '', index }) => {
+    // "Side Order 2 … 3.50".
+    const isDish = row.hasAmount && !/[#:]/.test(mark);
+    if (isDish || ENDS_WITH_PERSON.test(row.text.slice(0, index))) return [];
+
+    const readAt = (source: FieldRow, start: number, evidence: number) => {
+      const text = source.text.slice(start);
+      const identifier = identifierAt(text, source === row && label.scores.letters !== undefined);
+      if (!identifier || COUNTS_SOMETHING.test(text)) return undefined;
+      if (source !== row && identifier.kind !== 'digits') return undefined;
+      const score = scoreOf(identifier, label, mark) + evidence;
+      return { value: identifier.value, line: cellAt(source, start).line, score };
+    };
+
+    const end = index + whole.length;
+    const beside = readAt(row, end, row.hasAmount ? EVIDENCE.isOnAPricedRow : 0);
+    if (beside || !below) return beside ?? [];
+    const start = startBelow(row, index, end, below);
+    return start === undefined ? [] : (readAt(below, start, EVIDENCE.isUnderItsLabel) ?? []);
+  });
+}
