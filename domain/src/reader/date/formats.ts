@@ -47,7 +47,7 @@ const FORMATS = [
   ['mdy', `(?<!\\d)${MONTH}/${PADDED_DAY}[17]${YEAR}(?= {0,2}${TIME})`], // 01/06127 8:14
 ].map(([order = '', source = '']) => ({ order, expression: new RegExp(source, 'gi') }));
 
-const TIMES = new RegExp(`${TIME}(?: ?[ap][mhn]?(?![a-z]))?|\\d{3,4} ?[ap][mn](?![a-z])`, 'gi');
+const TIMES = new RegExp(`${TIME}(?!\\d)(?: ?[ap][mhn]?(?![a-z]))?|\\d{3,4} ?[ap][mn](?![a-z])`, 'gi');
 /** Fewer, and it is a word that happens to be made of lookalikes. */
 const MIN_TRUE_DIGITS = 3;
 
