@@ -17,6 +17,7 @@ test.each([
   "Jan06'27 10:23AM",
   "06JAN'27 20:03",
   'JAN 06/27',
+  'Printed by Dana 1/6/27',
   'WED JAN 6 19:30:05 2027',
 ])('reads %s', (text) => {
   expect(dateIn(text)).toBe('2027-01-06');
@@ -25,6 +26,7 @@ test.each([
 test.each([
   'O1/O6/2O27',
   '1 / 6 / 27',
+  'Jan 06.27 04:55 PM',
   '01/06/2711:45AM',
   '01/06/20278:14PM',
   '0rder481701/06/27',

@@ -6,21 +6,12 @@ import { day } from '../src/api/fields';
 import { rebuildRows } from '../src/reader/layout/rows';
 import { readReceipt } from '../src/reader/read-receipt';
 import type { RecognisedLine } from '../src/reader/types';
-import { DINNER, moved, printed, turned } from './support/printed-receipt';
+import { DINNER, moved, printed, turned, valuesOf } from './support/printed-receipt';
 
 const SEEDED = { seed: 20270106, numRuns: 200 };
 
 const rowsOf = (lines: RecognisedLine[]) =>
   rebuildRows(lines).map(({ cells }) => cells.map(({ text }) => text).join('|'));
-
-function valuesOf(lines: RecognisedLine[]) {
-  const { checkNumbers, totalsCents, date } = readReceipt(lines);
-  return [
-    checkNumbers.map(({ value }) => value),
-    totalsCents.map(({ value }) => value),
-    date?.value,
-  ];
-}
 
 test('points at the line that each value was read from', () => {
   const lines = printed(...DINNER);

@@ -71,6 +71,8 @@ describe('the check number is 4817', () => {
     'ORDER: Table 2; Transaction 4817',
     'ORDER: Bar B11; Transaction 4817',
     'Check 1 of 2; Order 4817',
+    'On The Border #120; Trans 4817',
+    '4817|Dine In; Order #:|Guests: 2; 12|7:30 PM',
     'Server: Bill 12; Trans 4817',
     'Transaction ID: 920318475610293; Invoice 4817',
   ])('among rivals in %s', (rows) => {
@@ -95,6 +97,18 @@ test.each([
   ['0134 Server: DANA', '0134'],
 ])('reads %s as %s', (rows, number) => {
   expect(numbers(rows)[0]).toBe(number);
+});
+
+test.each([
+  ['Check 6204/1', ['6204/1', '6204']],
+  ['Chk B123', ['8123', 'B123']],
+  ['Check: 10 005', ['10', '10005']],
+  ['Bill 020456K', ['020456', '020456K']],
+  ['Order# C00352', ['C00352', '000352']],
+  ['Order# C00352; 7:30 PM|000352', ['000352', 'C00352']],
+  ['Order Id: AAQX7F2WAEBP; #77 - HERE', ['AAQX7F2WAEBP', '77']],
+])('offers both readings of %s', (rows, both) => {
+  expect(numbers(rows)).toEqual(both);
 });
 
 test('offers the runners-up, each once', () => {

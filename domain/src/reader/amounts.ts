@@ -1,5 +1,5 @@
 // Sums of money within a line of text.
-import { asDigits, countDigits, type Span } from './spelling';
+import { asDigits, countDigits, matchesOf, type Span } from './spelling';
 
 export interface Amount extends Span {
   cents: number;
@@ -18,7 +18,7 @@ const AMOUNT = new RegExp(
 );
 
 export function amountsIn(text: string): Amount[] {
-  return [...text.matchAll(AMOUNT)]
+  return matchesOf(text, AMOUNT)
     .filter(([printed]) => countDigits(printed) >= 2)
     .map(({ 0: printed, 1: dollars = '', 2: cents = '', index: start }) => {
       const end = start + printed.length;

@@ -91,8 +91,12 @@ export const countDigits = (text: string): number => text.replace(/\D/g, '').len
 export const cover = (text: string, { start, end }: Span): string =>
   text.slice(0, start) + '~'.repeat(end - start) + text.slice(end);
 
+/** Most rows match nothing, and `search` finds that out without copying the pattern. */
+export const matchesOf = (text: string, expression: RegExp): RegExpExecArray[] =>
+  text.search(expression) < 0 ? [] : [...text.matchAll(expression)];
+
 export const spansOf = (text: string, expression: RegExp): Span[] =>
-  [...text.matchAll(expression)].map(({ 0: found, index }) => ({
+  matchesOf(text, expression).map(({ 0: found, index }) => ({
     start: index,
     end: index + found.length,
   }));

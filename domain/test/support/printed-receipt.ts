@@ -1,3 +1,4 @@
+import { readReceipt } from '../../src/reader/read-receipt';
 import type { Point, RecognisedLine } from '../../src/reader/types';
 
 const CHARACTER_WIDTH = 12;
@@ -33,6 +34,13 @@ export const turned = (lines: RecognisedLine[], degrees: number): RecognisedLine
   const [cos, sin] = [Math.cos((degrees * Math.PI) / 180), Math.sin((degrees * Math.PI) / 180)];
   return moved(lines, ({ x, y }) => ({ x: x * cos - y * sin, y: x * sin + y * cos }));
 };
+
+export function valuesOf(lines: RecognisedLine[]) {
+  const { checkNumbers, totalsCents, date } = readReceipt(lines);
+  return [checkNumbers, totalsCents, date ? [date] : []].map((found) =>
+    found.map(({ value }) => value),
+  );
+}
 
 export const DINNER = [
   'The Copper Kettle #214',

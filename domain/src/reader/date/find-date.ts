@@ -7,8 +7,10 @@ import { pattern, spelled, word } from '../spelling';
 import type { Found } from '../types';
 
 const ANOTHER_OCCASION = pattern(
-  spelled('expir, valid, until, through, sweepstake, offer, redeem, join us, good thru'),
-  word('exp, ends, by, since, before'),
+  spelled(
+    'expir, valid, until, sweepstake, offer, redeem, join us, good thru, good through, use by',
+  ),
+  word('exp, ends, since, before'),
 );
 
 export function findDate(rows: readonly Row[]): Found<Day> | null {

@@ -1,6 +1,6 @@
 // Dates and times within a line of text, also where the spaces around them are lost.
 import type { Day } from '../../calendar';
-import { asDigits, countDigits, cover, spansOf, type Span } from '../spelling';
+import { asDigits, countDigits, cover, matchesOf, spansOf, type Span } from '../spelling';
 import { MONTH_NAME, monthNamed } from './months';
 
 export interface PrintedDate extends Span {
@@ -20,9 +20,9 @@ const NAME = `(${MONTH_NAME})`;
 const ANY_NAME = '([a-z][a-z\\d]{2})';
 const GAP = "[ .,'/-]{0,3}";
 /** "Del Mar 12.00" is a dish and its price. */
-const NOT_CENTS = '(?!\\.\\d\\d(?!\\d))';
+const NOT_CENTS = '(?!\\.\\d\\d(?!\\d| {1,2}\\d\\d?:))';
 const ORDINAL = '(?:st|nd|rd|th)?';
-const SLASH = ' ?/ ?';
+const SLASH = ' {0,2}/ {0,2}';
 /** A slash or an apostrophe read as something else, or lost. */
 const SMUDGE = '[17Il| .,*]?';
 
@@ -47,7 +47,10 @@ const FORMATS = [
   ['mdy', `(?<!\\d)${MONTH}/${PADDED_DAY}[17]${YEAR}(?= {0,2}${TIME})`], // 01/06127 8:14
 ].map(([order = '', source = '']) => ({ order, expression: new RegExp(source, 'gi') }));
 
-const TIMES = new RegExp(`${TIME}(?!\\d)(?: ?[ap][mhn]?(?![a-z]))?|\\d{3,4} ?[ap][mn](?![a-z])`, 'gi');
+const TIMES = new RegExp(
+  `${TIME}(?!\\d)(?: ?[ap][mhn]?(?![a-z]))?|\\d{3,4} ?[ap][mn](?![a-z])`,
+  'gi',
+);
 /** Fewer, and it is a word that happens to be made of lookalikes. */
 const MIN_TRUE_DIGITS = 3;
 
@@ -64,8 +67,7 @@ export function datesIn(text: string): PrintedDate[] {
   const dates: PrintedDate[] = [];
   let unread = text;
   for (const { order, expression } of FORMATS) {
-    if (unread.search(expression) < 0) continue;
-    for (const match of unread.matchAll(expression)) {
+    for (const match of matchesOf(unread, expression)) {
       const day = countDigits(match[0]) >= MIN_TRUE_DIGITS && toDay(order, match.slice(1));
       if (!day) continue;
       const date = { day, start: match.index, end: match.index + match[0].length };

@@ -3,22 +3,22 @@ import { canonicalCheckNumber } from '../../check-number';
 import type { Row } from '../layout/rows';
 import { rank } from '../ranking';
 import type { Found } from '../types';
+import { findCloverId } from './clover';
 import { toFieldRow } from './fields';
 import { findLabelled } from './labelled';
 import { labelsFor } from './labels';
-import { findCloverId, findUnlabelled } from './unlabelled';
+import { findUnlabelled } from './unlabelled';
 
 /** Enough to settle a tie, not to outrank a better label. */
 const REPEAT_BONUS = 0.4;
 
 export function findCheckNumbers(printed: readonly Row[], checkLabel: string): Found<string>[] {
   const labels = labelsFor(checkLabel);
-  const candidates = printed
-    .map(toFieldRow)
-    .flatMap((row, index, rows) => [
-      ...labels.flatMap((label) => findLabelled(row, rows[index + 1], label)),
-      ...findUnlabelled(row, index, rows),
-      ...findCloverId(row),
-    ]);
+  const candidates = printed.map(toFieldRow).flatMap((row, index, rows) => {
+    const cloverId = findCloverId(row);
+    if (cloverId) return [cloverId];
+    const labelled = labels.flatMap((label) => findLabelled(row, rows[index + 1], label));
+    return [...labelled, ...findUnlabelled(row, index, rows)];
+  });
   return rank(candidates, REPEAT_BONUS, canonicalCheckNumber);
 }

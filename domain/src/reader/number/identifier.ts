@@ -5,13 +5,18 @@ import { NEXT_FIELD, type NumberLabel } from './labels';
 export interface Identifier {
   value: string;
   kind: keyof NumberLabel['scores'];
+  /** What else the same print could be, or the register could call it. */
+  alternative?: string;
 }
 
-const TOKEN = /^[A-Za-z\d]{1,24}(?:[.-]\d{1,12}(?!\d|-?of))?/;
-/** A first letter is more often real ("B11") than a misread digit, unless it is O, I or l. */
-const DIGITS = /^[\dOoIl][\dOoDQIliZSGB.-]*$/;
-const SURE_DIGITS = /^[\dOo]+$/;
+const TOKEN = /^[A-Za-z\d]{1,24}(?:[.-]\d{1,12}(?!\d|-?of)|\/\d\d?(?![\d/]))?/;
 const GLUED_WORD = /(?<=^\d+)[A-Z][a-z]{3,}.*/;
+/** A short "B11" is as printed. Longer, a first B or S is more often a misread digit. */
+const DIGITS = /^(?:[\dOoIl]|[BS](?=\d{3}))[\dOoDQIliZSGB./-]*$/;
+const SURE_DIGITS = /^[\dOo]+$/;
+/** A mark or the edge of something else, read as the end of a long number: "020456K". */
+const STRAY_ENDING = /^(\d{5,})[A-Za-z]\w?$/;
+const SPLIT_CHECK = /^(\w+)[./]\d\d?$/;
 const ORDINARY_WORD =
   /^(?:copy|date|time|type|only|with|from|here|back|your|will|must|paid|void|sale|open|code|info|dine|togo|cash|card|item|note|slip)$/i;
 const PLACE = /^(?:bar|booth|patio|room|togo)/i;
@@ -23,19 +28,36 @@ function tokenAt(text: string): string {
   return (nextField < 0 ? token : token.slice(0, nextField)).replace(GLUED_WORD, '');
 }
 
+function readDigits(token: string, rest: string): Identifier {
+  const value = asDigits(token);
+  const afterStraySpace = /^ (\d{1,4})(?:$| {2})/.exec(rest)?.[1];
+  const alternative = /^[BS]/.test(token)
+    ? token
+    : afterStraySpace
+      ? value + afterStraySpace
+      : SPLIT_CHECK.exec(value)?.[1];
+  return { value, kind: 'digits', alternative };
+}
+
+function readMixed(token: string): Identifier {
+  const number = STRAY_ENDING.exec(token)?.[1];
+  if (number) return { value: number, kind: 'digits', alternative: token };
+  // A faint zero at the start of a padded number loses a side.
+  const digits = asDigits(token.replace(/^[CU](?=0)/, '0'));
+  return { value: token, kind: 'mixed', alternative: /^\d{3,}$/.test(digits) ? digits : undefined };
+}
+
 /** `mayBeCode`: four characters here may be any letters, so none is taken for a digit lightly. */
 export function identifierAt(text: string, mayBeCode: boolean): Identifier | undefined {
   const token = tokenAt(text);
-  const digits = countDigits(token);
+  const rest = text.slice(token.length);
   const isCode = mayBeCode && token.length === SQUARE_CODE_LENGTH;
-  if (digits === 0) {
-    const endsField = /^(?:$| {2}| ~)/.test(text.slice(token.length));
-    return isCode && endsField && !ORDINARY_WORD.test(token)
-      ? { value: token, kind: 'letters' }
-      : undefined;
+  if (countDigits(token) === 0) {
+    const isWholeField = /^(?:$| {2}| ~)/.test(rest) && !ORDINARY_WORD.test(token);
+    return isCode && isWholeField ? { value: token, kind: 'letters' } : undefined;
   }
-  if ((isCode ? SURE_DIGITS : DIGITS).test(token) && digits >= token.length / 3) {
-    return { value: asDigits(token), kind: 'digits' };
+  if ((isCode ? SURE_DIGITS : DIGITS).test(token) && countDigits(token) >= token.length / 3) {
+    return readDigits(token, rest);
   }
-  return PLACE.test(token) ? undefined : { value: token, kind: 'mixed' };
+  return PLACE.test(token) ? undefined : readMixed(token);
 }

@@ -1,17 +1,20 @@
 // Numbers that a label announces: beside it, or under it.
 import { cellAt } from '../layout/rows';
 import type { Candidate } from '../ranking';
+import { matchesOf } from '../spelling';
 import type { FieldRow } from './fields';
 import { identifierAt, type Identifier } from './identifier';
-import { ENDS_WITH_PERSON, type NumberLabel } from './labels';
+import { ENDS_WITH_PERSON, NEXT_FIELD, type NumberLabel } from './labels';
 
 const EVIDENCE = {
   /** "Order #A12" is a number, where "Order: A12" may be a table. */
   isMixedButNumbered: 3.5,
+  /** Less than a repeat earns, so an alternative wins if it is printed elsewhere too. */
+  isAlternative: -0.3,
   isUnderItsLabel: -2,
+  isOnAPricedRow: -2,
   /** Card processors' references, and barcodes. */
   isLong: -3,
-  isOnAPricedRow: -2,
 };
 const MAX_USUAL_DIGITS = 10;
 /** Shorter, a code that touches its label is the rest of a word: "Checkout2". */
@@ -24,7 +27,7 @@ function scoreOf({ value, kind }: Identifier, { scores }: NumberLabel, mark: str
   if (kind === 'digits') return score + (value.length > MAX_USUAL_DIGITS ? EVIDENCE.isLong : 0);
   const isGlued = mark === '' && scores.letters === undefined && !/^\d/.test(value);
   if (isGlued && (value.length < MIN_GLUED_CODE_LENGTH || /[a-z]{2}/.test(value))) return 0;
-  const isNumbered = /#|n/i.test(mark) && score < scores.digits;
+  const isNumbered = /[#a-z]/i.test(mark) && score < scores.digits;
   return isNumbered ? Math.min(scores.digits, score + EVIDENCE.isMixedButNumbered) : score;
 }
 
@@ -32,13 +35,12 @@ const wordsOf = (text: string) => [...text.matchAll(/[^\s#:]+/g)];
 
 /** Where the value stands in the next row: alone, or in its column under a row of headings. */
 function startBelow(row: FieldRow, labelStart: number, labelEnd: number, below: FieldRow) {
-  const [headings, values] = [wordsOf(row.text), wordsOf(below.text)];
   if (below.hasAmount) return undefined;
+  const [headings, values] = [wordsOf(row.text), wordsOf(below.text)];
   if (values.length === 1 && labelEnd === row.text.length) return values[0]?.index;
-  const isTable = headings.length === values.length && !/\d/.test(row.text);
-  return isTable
-    ? values[headings.findIndex(({ index }) => index === labelStart)]?.index
-    : undefined;
+  const areHeadings = NEXT_FIELD.test(row.text) && !/[\d~]/.test(row.text);
+  if (!areHeadings || headings.length !== values.length) return undefined;
+  return values[headings.findIndex(({ index }) => index === labelStart)]?.index;
 }
 
 export function findLabelled(
@@ -46,25 +48,29 @@ export function findLabelled(
   below: FieldRow | undefined,
   label: NumberLabel,
 ): Candidate<string>[] {
-  if (row.text.search(label.expression) < 0) return [];
-  return [...row.text.matchAll(label.expression)].flatMap(({ 0: whole, 1: mark = '', index }) => {
+  return matchesOf(row.text, label.expression).flatMap(({ 0: whole, 1: mark = '', index }) => {
     // "Side Order 2 … 3.50".
     const isDish = row.hasAmount && !/[#:]/.test(mark);
     if (isDish || ENDS_WITH_PERSON.test(row.text.slice(0, index))) return [];
 
-    const readAt = (source: FieldRow, start: number, evidence: number) => {
+    const readAt = (source: FieldRow, start: number, evidence: number): Candidate<string>[] => {
       const text = source.text.slice(start);
-      const identifier = identifierAt(text, source === row && label.scores.letters !== undefined);
-      if (!identifier || COUNTS_SOMETHING.test(text)) return undefined;
-      if (source !== row && identifier.kind !== 'digits') return undefined;
+      const isBeside = source === row;
+      const identifier = identifierAt(text, isBeside && label.scores.letters !== undefined);
+      if (!identifier || COUNTS_SOMETHING.test(text)) return [];
+      if (!isBeside && identifier.kind !== 'digits') return [];
+      const { value, alternative } = identifier;
+      const { line } = cellAt(source, start);
       const score = scoreOf(identifier, label, mark) + evidence;
-      return { value: identifier.value, line: cellAt(source, start).line, score };
+      const best = { value, line, score };
+      if (!alternative) return [best];
+      return [best, { value: alternative, line, score: score + EVIDENCE.isAlternative }];
     };
 
     const end = index + whole.length;
     const beside = readAt(row, end, row.hasAmount ? EVIDENCE.isOnAPricedRow : 0);
-    if (beside || !below) return beside ?? [];
+    if (beside.length > 0 || !below) return beside;
     const start = startBelow(row, index, end, below);
-    return start === undefined ? [] : (readAt(below, start, EVIDENCE.isUnderItsLabel) ?? []);
+    return start === undefined ? [] : readAt(below, start, EVIDENCE.isUnderItsLabel);
   });
 }

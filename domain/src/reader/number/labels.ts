@@ -25,8 +25,8 @@ const short = (phrases: string) => startsWord(spelled(phrases));
 const hashed = (source: string) => `(?:${source})(?=[ :]{0,2}#)`;
 
 const CHECK = `${spelled('check, chk, cheque')}|${short('chck, chek, cuenta')}`;
-const DAMAGED_CHECK = `${startsWord(`${garbled('check')}|(?:c[a-z]k|[a-z(]?hk|ch[a-z])(?= ?\\d{3})`)}|${hashed(short('eck, ck'))}`;
-const ORDER = `${spelled('order, orden')}|${startsWord(garbled('order'))}|${short('ord')}|${hashed(short('der'))}`;
+const DAMAGED_CHECK = `${startsWord(`${garbled('check')}|(?:c[a-z]k|[a-z(]?hk|ch[a-z]|ck:?)(?= ?\\d{3})`)}|${hashed(short('eck, ck'))}`;
+const ORDER = `(?<!b)${spelled('order, orden')}|${startsWord(`(?!bo)${garbled('order')}`)}|${short('ord')}|${hashed(short('der'))}`;
 const ORDER_TYPE =
   'dine in, eat in, to go, take out, carry out, drive thru, pick up, delivery, sale';
 
@@ -43,7 +43,7 @@ const COMMON_LABELS = [
     digits: 7,
     mixed: 4,
   }),
-  label(hashed(short(ORDER_TYPE)), { digits: 6, mixed: 3 }),
+  label(hashed(short(`${ORDER_TYPE}, slip, chit, docket, tx, tr`)), { digits: 6, mixed: 3 }),
   label(spelled('guest number is, customer number is, your number'), { digits: 6, mixed: 3 }),
   label(`(?<![a-z\\d] ?)${spelled('id, no, number')}(?= ?[#:.])`, { digits: 4.5, mixed: 2 }),
   label('(?<=^|  )#(?=\\w{4}(?:$|  ))', { digits: 0, mixed: 4, letters: 4 }),
@@ -65,7 +65,7 @@ const SEATING = 'table, tbl, guest, gst, cust, cover, party, person, people, sea
 const OTHER_DECOYS = [
   'tab, guests, customer, covers, svrck, room, stall, tray, reprint, copy, item, items, count, qty',
   'store, restaurant, unit, suite, ste, location, shop, box, phone, tel, ph, fax',
-  'station, terminal, term, register, reg, pos, drawer, lane, tax',
+  'station, terminal, term, register, reg, pos, drawer, lane, device, mc, tax',
   'auth, authorization, approval, appr, code, batch, merchant, mid, tid, aid, pin, ref, trace',
   'card, acct, account, visa, mastercard, amex, discover, member',
 ].join(',');
@@ -81,4 +81,8 @@ export const ENDS_WITH_PERSON = pattern(`${short(PEOPLE)}[:.]? ?$`);
 /** The next field, where the space before it is lost: "Check:137Table:10". */
 export const NEXT_FIELD = pattern(
   spelled(`${PEOPLE}, ${SEATING}, date, time, dine, station, take, open`),
+);
+
+export const LABEL_WITHOUT_VALUE = pattern(
+  `(?:${CHECK}|${ORDER}) ?(?:no\\.?|[#:])[ :]?(?:$| {1,2}[a-z]{3})`,
 );

@@ -3,7 +3,7 @@ import { cellAt } from '../layout/rows';
 import type { Candidate } from '../ranking';
 import { asDigits, countDigits, garbled, pattern, spansOf, spelled } from '../spelling';
 import type { FieldRow } from './fields';
-import { ENDS_WITH_DECOY } from './labels';
+import { ENDS_WITH_DECOY, LABEL_WITHOUT_VALUE } from './labels';
 
 interface Sighting {
   digits: string;
@@ -43,11 +43,19 @@ const precedesGuests = ({ digits, after }: Sighting) =>
 /** Aloha: a terminal's number, then four digits that restart daily. */
 const looksLikeAloha = ({ digits }: Sighting) => /^[1-9]\d{0,2}0\d{3}$/.test(digits);
 
+/** Curl can leave a label on one row and its number on the next. */
+const isNearEmptyLabel = ({ rowsAbove, rowBelow }: Sighting) =>
+  [rowsAbove.at(-1), rowBelow].some((near) => near && LABEL_WITHOUT_VALUE.test(near.text));
+
+/** Longer numbers are likelier: one or two digits are mostly a table, a count or a speck. */
+const scoreOfLength = ({ digits }: Sighting) => [-1.5, 0, 1][digits.length - 1] ?? 1.5;
+
 function isDecoy({ digits, before, after, row }: Sighting): boolean {
   const isZipCode = digits.length >= 5 && ENDS_WITH_STATE.test(before) && !row.hasTime;
-  const isPhoneOrCard = digits.length === 10 || /[*x]{3} ?$/i.test(before) !== /^ ?\*/.test(after);
+  const isCard = /[*x]{3} ?$/i.test(before) && !/^ ?\*/.test(after);
+  const isPhone = /^[2-9]\d{9}$/.test(digits);
   const isCount = digits.length <= 2 && COUNTED_NEXT.test(after);
-  return isZipCode || isPhoneOrCard || isCount || ENDS_WITH_DECOY.test(before);
+  return isZipCode || isCard || isPhone || isCount || ENDS_WITH_DECOY.test(before);
 }
 
 function scoreOf(sighting: Sighting): number {
@@ -60,7 +68,8 @@ function scoreOf(sighting: Sighting): number {
   }
   return (
     (isMarked ? 3 : 0) +
-    ([-1.5, 0, 1][sighting.digits.length - 1] ?? 1.5) +
+    scoreOfLength(sighting) +
+    (isNearEmptyLabel(sighting) ? 3 : 0) +
     (isNearTimeOrDate(sighting) ? 1 : 0) +
     (isUnderTime(sighting) ? 0.5 : 0) +
     (looksLikeAloha(sighting) ? 2 : 0)
@@ -86,20 +95,4 @@ export function findUnlabelled(
     if (Number(digits) === 0 || isDecoy(sighting)) return [];
     return { value: digits, line: cellAt(row, start).line, score: scoreOf(sighting) };
   });
-}
-
-const CLOVER_ID = pattern(
-  `(?:${spelled('order')}(?: ?id)?[ :]{0,3}|com/r/)([a-z\\d]{13})(?![a-z\\d])`,
-);
-const CLOVER_ID_SCORE = 5.5;
-
-/** Clover ends with an order id whose alphabet has no O, I or L, so those are misread digits. */
-export function findCloverId(row: FieldRow): Candidate<string>[] {
-  const match = CLOVER_ID.exec(row.text);
-  const id = match?.[1];
-  if (!id || /[a-z]{3}/.test(id)) return [];
-  const value = id.toUpperCase().replace(/[OI]|L/g, (c) => (c === 'O' ? '0' : '1'));
-  return [
-    { value, line: cellAt(row, match.index + match[0].length - 1).line, score: CLOVER_ID_SCORE },
-  ];
 }
