@@ -11,7 +11,6 @@ import { useAppFonts } from '@/hooks/useAppFonts';
 import { useIsSignedIn } from '@/hooks/useSession';
 import { useAppSelector } from '@/hooks/useStore';
 import { createAppStore } from '@/store';
-import { watchDevice } from '@/store/device-events';
 
 export { CrashScreen as ErrorBoundary } from '@/components/native/CrashScreen';
 
@@ -54,8 +53,8 @@ function Navigator() {
 }
 
 export default function RootLayout() {
-  const [store] = useState(createAppStore);
-  useEffect(() => watchDevice(store), [store]);
+  const [{ store, start }] = useState(createAppStore);
+  useEffect(() => start(), [start]);
 
   return (
     <Provider store={store}>

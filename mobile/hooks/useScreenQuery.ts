@@ -1,5 +1,5 @@
 import { createContext, useContext, useEffect, useId, useState } from 'react';
-import { failureOf, isRetryable } from '@/services/failure';
+import { failureOf, isRetryable, OFFLINE } from '@/services/failure';
 
 /** The part of any RTK Query hook's result that a screen needs. */
 export interface ScreenQuery<Data = unknown> {
@@ -39,7 +39,9 @@ export function useScreenQuery<Query extends ScreenQuery>(query: Query): Query {
   const report = useContext(ScreenQueriesContext);
   const id = useId();
   const { refetch, isFetching, isUninitialized, fulfilledTimeStamp, error, currentData } = query;
-  const isStale = !!error && currentData !== undefined && isRetryable(failureOf(error));
+  const failure = error && currentData !== undefined ? failureOf(error) : undefined;
+  // Being offline has its own banner, and reconnecting refetches by itself.
+  const isStale = !!failure && isRetryable(failure) && failure.code !== OFFLINE.code;
 
   useEffect(() => {
     if (isUninitialized) return;

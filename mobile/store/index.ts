@@ -5,6 +5,7 @@ import { readToken, writeToken } from '@/services/token-storage';
 import { venueApi } from '@/services/venue';
 import { clockSlice, venueClockRead } from './clock';
 import { connectionSlice } from './connection';
+import { watchDevice } from './device-events';
 import { draftsSlice } from './drafts';
 import { persisted, persistedApiReducer, resetAtSignOut } from './persistence';
 import { preferencesSlice } from './preferences';
@@ -54,9 +55,19 @@ export function createAppStore() {
     store.dispatch(sessionRestored(token));
   });
 
-  return store;
+  /** Returns the stop, after which this store leaves storage to the one that replaces it. */
+  function start() {
+    const stopWatching = watchDevice(store);
+    persistor.persist();
+    return () => {
+      stopWatching();
+      persistor.pause();
+    };
+  }
+
+  return { store, start };
 }
 
-export type AppStore = ReturnType<typeof createAppStore>;
+export type AppStore = ReturnType<typeof createAppStore>['store'];
 export type RootState = ReturnType<AppStore['getState']>;
 export type AppDispatch = AppStore['dispatch'];

@@ -1,5 +1,5 @@
 import { router, useNavigation } from 'expo-router';
-import { useEffect, useEffectEvent, type ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import {
@@ -53,8 +53,7 @@ export function Screen({
   const bottomInset = isTab ? 0 : insets.bottom;
 
   const refetchAll = () => Promise.allSettled(watched.map(async ({ refetch }) => refetch()));
-  const onFocus = useEffectEvent(refetchAll);
-  useEffect(() => navigation.addListener('focus', () => void onFocus()), [navigation]);
+  useEffect(() => navigation.addListener('focus', refetchAll));
 
   return (
     <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>

@@ -8,7 +8,7 @@ export const NO_POINTS_YET = 'No points yet. Scan a receipt to earn your first.'
 
 /** Shares History's query, which is how the ledger is there offline without ever being opened. */
 export function RecentPoints() {
-  const ledger = useLedgerInfiniteQuery();
+  const ledger = useLedgerInfiniteQuery(undefined, { refetchCachedPages: false });
   const latest = ledger.data?.pages[0]?.items.slice(0, 3) ?? [];
   const seeAll = { label: 'History', onPress: () => router.push('/history') };
   return (

@@ -26,7 +26,7 @@ export function StaffShortcuts() {
           role="button"
           onPress={() => router.push(href)}
           className={cardStyle({
-            class: 'min-w-[28%] grow items-center gap-1 px-1 py-3 active:opacity-70',
+            class: 'grow basis-[28%] items-center gap-1 px-1 py-3 active:opacity-70',
           })}
           style={CARD_SHADOW}
         >

@@ -30,7 +30,7 @@ export function Notice({ tone = 'info', title, message, children }: NoticeProps)
     >
       <Icon name={icon} size={20} className={ink} />
       <View className="flex-1 items-start gap-1">
-        {title && (
+        {!!title && (
           <Text size="sm" bold className="max-w-full">
             {title}
           </Text>

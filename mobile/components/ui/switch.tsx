@@ -25,7 +25,7 @@ export function Switch({ label, hint, value, onChange, isDisabled }: SwitchProps
         className="min-h-11 flex-1 justify-center active:opacity-70"
       >
         <Text>{label}</Text>
-        {hint && (
+        {!!hint && (
           <Text size="sm" tone="muted">
             {hint}
           </Text>

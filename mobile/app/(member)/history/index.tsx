@@ -1,4 +1,5 @@
 import { MONTH_NAMES, type LocalTime } from '@loyalty/domain/calendar';
+import { router } from 'expo-router';
 import { View } from 'react-native';
 import { PagedList } from '@/components/layout/PagedList';
 import { Screen } from '@/components/layout/Screen';
@@ -13,7 +14,12 @@ const monthOf = (local: LocalTime) =>
 export default function HistoryScreen() {
   const ledger = useLedgerInfiniteQuery();
   return (
-    <Screen title="Points history" subtitle="Points never expire" scroll={false}>
+    <Screen
+      title="History"
+      subtitle="Points never expire"
+      action={{ label: 'Receipts', variant: 'outline', onPress: () => router.push('/claim') }}
+      scroll={false}
+    >
       <PagedList
         query={ledger}
         empty={NO_POINTS_YET}

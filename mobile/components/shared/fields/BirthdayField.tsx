@@ -42,7 +42,7 @@ export function BirthdayField<Values extends FieldValues, Output>({
           className="flex-[2]"
         />
       </View>
-      {hint && (
+      {!!hint && (
         <Text size="sm" tone="muted">
           {hint}
         </Text>
@@ -57,7 +57,7 @@ export function BirthdayField<Values extends FieldValues, Output>({
           label="Month"
           options={MONTHS}
           value={field.value}
-          chipClassName="min-w-[45%] grow"
+          chipClassName="grow basis-[45%]"
           onChange={(month) => {
             field.onChange(month);
             close();

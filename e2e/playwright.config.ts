@@ -1,0 +1,23 @@
+import { defineConfig } from '@playwright/test';
+import { chromiumOptions } from './support/chromium';
+import { PHONE } from './support/screen';
+
+export default defineConfig({
+  testMatch: '**/*.spec.ts',
+  outputDir: '../test-results/e2e',
+  forbidOnly: !!process.env.CI,
+  workers: process.env.CI ? 2 : 1,
+  timeout: 120_000,
+  expect: { timeout: 20_000 },
+  reporter: 'list',
+  use: {
+    viewport: PHONE,
+    hasTouch: true,
+    locale: 'en-US',
+    // Far from the venue's, so that any use of the device's zone shows.
+    timezoneId: 'Pacific/Auckland',
+    actionTimeout: 20_000,
+    screenshot: 'only-on-failure',
+    launchOptions: chromiumOptions(),
+  },
+});

@@ -1,0 +1,8 @@
+jest.mock('expo-secure-store', () => {
+  const { keychain } = jest.requireActual('../device').device;
+  return {
+    getItemAsync: async (key: string) => keychain.get(key) ?? null,
+    setItemAsync: async (key: string, value: string) => void keychain.set(key, value),
+    deleteItemAsync: async (key: string) => void keychain.delete(key),
+  };
+});
