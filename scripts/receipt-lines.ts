@@ -25,6 +25,7 @@ export function* readJsonLines<Schema extends z.ZodType>(
   schema: Schema,
 ): Generator<z.output<Schema> | Error> {
   const lines = new TextDecoder().decode(readFileSync(file)).split('\n');
+  if (lines.every((line) => line.trim() === '')) yield new Error(`${file} is empty.`);
   for (const [index, line] of lines.entries()) {
     if (line.trim() === '') continue;
     const problem = (what: string) => new Error(`${file}, line ${index + 1}: ${what}`);

@@ -31,6 +31,7 @@ describe('the check number is 4817', () => {
     'Dine In #4817',
     '1/6/2027 7:30 PM - ID #: 4817',
     'No. 4817',
+    'Transaction 4817|5.95',
     'ORDER NUMBER; 4817',
     'Table|Check|Guests; 12|4817|2',
   ])('after the label in %s', (rows) => {
@@ -88,6 +89,9 @@ test.each([
   ['Order #B12', 'B12'],
   ['Check# 52340.1', '52340.1'],
   ['Check 1500', '1500'],
+  ['Order # 1805-0012-0034', '1805-0012-0034'],
+  ['Trans# 1/A-123456', '1/A-123456'],
+  ['Check . . . . . . 1234', '1234'],
   ['Tran 5123', '5123'],
   ['#81112', '81112'],
   ['Order #: 1-2045', '1-2045'],

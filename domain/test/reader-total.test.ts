@@ -40,6 +40,10 @@ describe('the total is 48.20', () => {
     ],
     ['a tip table', `${BILL}; Total|48.20; 18% Tip 8.01|Total 56.21; 20% Tip 8.90|Total 57.10`],
     ['a sideways tip table', 'Total|48.20; Suggested tip; 15%|18%|20%; Total 54.88|56.21|57.10'],
+    [
+      'a table of small extra tips',
+      `${BILL}; Total|48.20; + 2%: (Tip $0.89 Total $49.09); + 3%: (Tip $1.34 Total $49.54)`,
+    ],
     ['a tip added afterwards', `${BILL}; Total|48.20; Tip|9.64; Total|57.84; Visa|57.84`],
     ['a tip without a legible label', `${BILL}; Total|48.20; |11.80; Total|60.00`],
     ['a gratuity written on the card slip', 'Amount|48.20; Gratuity|9.00; Total|57.20'],

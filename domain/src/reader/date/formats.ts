@@ -30,7 +30,7 @@ const SMUDGE = '[17Il| .,*]?';
 const FORMATS = [
   ['ymd', `(?<!\\d)(${LONG_YEAR})[/.-]${MONTH}[/.-]${DAY}`], // 2027-01-06
   ['dmy', `(?<![\\d/])(1[3-9]|2\\d|3[01])/${MONTH}/${YEAR}`], // 26/01/27
-  ['mdy', `${MONTH}${SLASH}${DAY}${SLASH}${YEAR}`], // 1/6/27
+  ['mdy', `${MONTH}${SLASH}${DAY}${SLASH}'?${YEAR}`], // 1/6/27
   ['mdy', `(?<![\\d-])${MONTH} ?- ?${DAY} ?- ?${YEAR}(?!-\\d)`], // 01-06-27
   ['mdy', `(?<![\\d.])${MONTH}\\.${DAY}\\.${YEAR}`], // 01.06.2027
   ['dmy', `(?<![\\d-])${PADDED_DAY}[.-]${MONTH}[.-](${LONG_YEAR})`], // 26.01.2027

@@ -9,7 +9,7 @@ export interface Identifier {
   alternative?: string;
 }
 
-const TOKEN = /^[A-Za-z\d]{1,24}(?:[.-]\d{1,12}(?!\d|-?of)|\/\d\d?(?![\d/]))?/;
+const TOKEN = /^[A-Za-z\d]{1,20}(?:[.-]\d{1,9}(?!\d|-?of)|\/\d\d?(?![\d/])|\/[A-Z](?=-\d)){0,2}/;
 const GLUED_WORD = /(?<=^\d+)[A-Z][a-z]{3,}.*/;
 /** A short "B11" is as printed. Longer, a first B or S is more often a misread digit. */
 const DIGITS = /^(?:[\dOoIl]|[BS](?=\d{3}))[\dOoDQIliZSGB./-]*$/;

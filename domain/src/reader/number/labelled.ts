@@ -49,8 +49,9 @@ export function findLabelled(
   label: NumberLabel,
 ): Candidate<string>[] {
   return matchesOf(row.text, label.expression).flatMap(({ 0: whole, 1: mark = '', index }) => {
+    const end = index + whole.length;
     // "Side Order 2 … 3.50".
-    const isDish = row.hasAmount && !/[#:]/.test(mark);
+    const isDish = row.hasAmount && !/[#:]/.test(mark) && !/^\d{4}/.test(row.text.slice(end));
     if (isDish || ENDS_WITH_PERSON.test(row.text.slice(0, index))) return [];
 
     const readAt = (source: FieldRow, start: number, evidence: number): Candidate<string>[] => {
@@ -67,7 +68,6 @@ export function findLabelled(
       return [best, { value: alternative, line, score: score + EVIDENCE.isAlternative }];
     };
 
-    const end = index + whole.length;
     const beside = readAt(row, end, row.hasAmount ? EVIDENCE.isOnAPricedRow : 0);
     if (beside.length > 0 || !below) return beside;
     const start = startBelow(row, index, end, below);

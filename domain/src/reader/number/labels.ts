@@ -13,7 +13,7 @@ export interface NumberLabel {
   };
 }
 
-const MARK = `(?:${spelled('number, num, nbr, no, id')}(?![a-z]{2})|is |[ #:;.=*>)°-]){0,8}`;
+const MARK = `(?:${spelled('number, num, nbr, no, id')}(?![a-z]{2})|is |[ #:;.=*>)°-]){0,16}`;
 
 const label = (source: string, scores: NumberLabel['scores']): NumberLabel => ({
   expression: new RegExp(`(?:${source})(${MARK})`, 'gi'),
@@ -39,7 +39,7 @@ const COMMON_LABELS = [
   label(`(?=b)${short('bill')}`, { digits: 7.5, mixed: 4 }),
   label(`${garbled('receipt')}|${short('rcpt')}`, { digits: 7, mixed: 6.8, letters: 6.5 }),
   label(`${garbled('invoice')}|${short('inv, folio')}`, { digits: 7, mixed: 6 }),
-  label(`${garbled('transaction')}|${short('tran, trn, trx, txn')}s?`, {
+  label(`${garbled('transaction')}|${short('tran seq, tran, trn, trx, txn')}s?`, {
     digits: 7,
     mixed: 4,
   }),
