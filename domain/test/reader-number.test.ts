@@ -123,7 +123,7 @@ test.each([
   'Table #12|Guests: 4',
   'Store #|4817',
   'Server #: 4817; Station: 10',
-  'Terminal ID: 4817; Auth #: 065231',
+  'Terminal ID: 4817; Auth #: 048113',
   'Visa ****4817',
   '2175550142',
   'Receipt Copy; Check Closed',
