@@ -4,17 +4,20 @@ import { claimInputSchema } from './api/claim';
 import { addDays, businessDayOf, dayOf, type Day, type LocalTime } from './calendar';
 import { CLAIM_WINDOW_DAYS, isTooOld } from './matching';
 import type { Reading } from './reader/types';
-import { parseTypedAmount, typedAmountOf } from './typed-amount';
 import { reasonText } from './verdict';
 
 export interface ClaimFormValues {
   checkNumber: string;
-  total: string;
+  enteredTotalCents: number | null;
   /** Empty until it is read or chosen: it is never silently today. */
   visitDate: Day;
 }
 
-export const EMPTY_CLAIM_FORM: ClaimFormValues = { checkNumber: '', total: '', visitDate: '' };
+export const EMPTY_CLAIM_FORM: ClaimFormValues = {
+  checkNumber: '',
+  enteredTotalCents: null,
+  visitDate: '',
+};
 
 /** The days that can be claimed, latest first. Until 4 am, today is still the evening before. */
 export const claimableDays = (now: LocalTime): Day[] =>
@@ -25,31 +28,21 @@ export const isPastClaiming = (day: Day, now: LocalTime): boolean =>
 
 /** A date that has not come yet was misread, so it is left for the member to choose. */
 export function formValuesFrom(reading: Reading, now: LocalTime): ClaimFormValues {
-  const [total] = reading.totalsCents;
   const date = reading.date?.value;
   return {
     checkNumber: reading.checkNumbers[0]?.value ?? '',
-    total: total ? typedAmountOf(total.value) : '',
+    enteredTotalCents: reading.totalsCents[0]?.value ?? null,
     visitDate: date && date <= dayOf(now) ? date : '',
   };
 }
 
-const typedTotal = z
-  .string()
-  .trim()
-  .min(1, 'Enter the total.')
-  .transform(parseTypedAmount)
-  .pipe(z.number('Enter an amount, such as 48.20.'))
-  .pipe(claimInputSchema.shape.enteredTotalCents);
-
 export const claimFormSchema = (now: LocalTime) =>
-  z
-    .object({
-      checkNumber: claimInputSchema.shape.checkNumber,
-      total: typedTotal,
-      visitDate: z
-        .string()
-        .min(1, { message: 'Choose the day of your visit.', abort: true })
-        .refine((day) => !isPastClaiming(day, now), reasonText('too_old', 0)),
-    })
-    .transform(({ total, ...rest }) => ({ ...rest, enteredTotalCents: total }));
+  claimInputSchema.extend({
+    enteredTotalCents: z.custom<number | null>().pipe(claimInputSchema.shape.enteredTotalCents),
+    visitDate: z
+      .string()
+      .min(1, { message: 'Choose the day of your visit.', abort: true })
+      .refine((day) => !isPastClaiming(day, now), reasonText('too_old', 0)),
+  });
+
+export type CheckedClaimForm = z.output<ReturnType<typeof claimFormSchema>>;

@@ -1,3 +1,37 @@
-import { createSlice } from '@reduxjs/toolkit';
+import type { ClaimFormValues } from '@loyalty/domain/claim-form';
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { discardAllPhotos } from '@/services/photo-storage';
+import { onSignOut } from './sign-out';
 
-export const draftsSlice = createSlice({ name: 'drafts', initialState: {}, reducers: {} });
+/** A receipt that the venue has not answered. Only the member sends it; its photo is kept by id. */
+export interface Draft {
+  id: string;
+  values: ClaimFormValues;
+  photoSize?: { width: number; height: number };
+  /** Sending the same body again repeats this key, so a lost answer cannot credit twice. */
+  lastSent?: { body: string; key: string };
+}
+
+export const draftsSlice = createSlice({
+  name: 'drafts',
+  initialState: { items: [] as Draft[] },
+  reducers: {
+    draftSaved({ items }, { payload }: PayloadAction<Draft>) {
+      const saved = items.find(({ id }) => id === payload.id);
+      if (saved) Object.assign(saved, payload);
+      else items.unshift(payload);
+    },
+    draftRemoved(state, { payload }: PayloadAction<string>) {
+      state.items = state.items.filter(({ id }) => id !== payload);
+    },
+  },
+  selectors: {
+    selectDrafts: ({ items }) => items,
+    selectDraft: ({ items }, draftId: string | undefined) => items.find(({ id }) => id === draftId),
+  },
+});
+
+export const { draftSaved, draftRemoved } = draftsSlice.actions;
+export const { selectDrafts, selectDraft } = draftsSlice.selectors;
+
+onSignOut(discardAllPhotos);

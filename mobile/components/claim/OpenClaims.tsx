@@ -1,3 +1,35 @@
+import { router } from 'expo-router';
+import { SectionTitle } from '@/components/layout/SectionTitle';
+import { useScreenQuery } from '@/hooks/useScreenQuery';
+import { useAppSelector } from '@/hooks/useStore';
+import { claimApi, OPEN_CLAIMS, pollingWhilePending, useOpenClaimsQuery } from '@/services/claim';
+import { selectDrafts } from '@/store/drafts';
+import { ClaimRow } from './ClaimRow';
+import { DraftRows } from './DraftRows';
+
+const SHOWN_ON_HOME = 3;
+
+/** Receipts that still need something, from the member or from the venue. */
 export function OpenClaims() {
-  return null;
+  const claims = claimApi.endpoints.openClaims.useQueryState(OPEN_CLAIMS).data?.items ?? [];
+  useScreenQuery(useOpenClaimsQuery(OPEN_CLAIMS, pollingWhilePending(claims)));
+  const hasDrafts = useAppSelector(selectDrafts).length > 0;
+  if (claims.length === 0 && !hasDrafts) return null;
+
+  const more = claims.length - SHOWN_ON_HOME;
+  return (
+    <>
+      <SectionTitle
+        title="Open receipts"
+        action={{
+          label: more > 0 ? `${more} more` : 'All receipts',
+          onPress: () => router.push('/claim'),
+        }}
+      />
+      <DraftRows />
+      {claims.slice(0, SHOWN_ON_HOME).map((claim) => (
+        <ClaimRow key={claim.id} claim={claim} isOpen />
+      ))}
+    </>
+  );
 }

@@ -1,5 +1,54 @@
+import { formatDay } from '@loyalty/domain/calendar';
+import { useLocalSearchParams } from 'expo-router';
+import { useEffect, useState } from 'react';
+import { checkTitle, statusLookOf } from '@/components/claim/claim-status';
+import { ClaimActions } from '@/components/claim/ClaimActions';
+import { ClaimPhoto } from '@/components/claim/ClaimPhoto';
+import { CreditedClaim } from '@/components/claim/CreditedClaim';
+import { UncreditedClaim } from '@/components/claim/UncreditedClaim';
 import { Screen } from '@/components/layout/Screen';
+import { QueryState } from '@/components/shared/QueryState';
+import { claimApi, pollingWhilePending, useClaimQuery } from '@/services/claim';
+import { haptics } from '@/services/haptics';
 
 export default function ClaimScreen() {
-  return <Screen title="Receipt" />;
+  const { claimId, fresh } = useLocalSearchParams<{ claimId: string; fresh?: string }>();
+  const args = { params: { id: claimId } };
+  const claim = claimApi.endpoints.claim.useQueryState(args).currentData;
+  const query = useClaimQuery(args, pollingWhilePending([claim]));
+
+  // An outcome is news straight after a scan, or when it changes while the member watches.
+  const status = claim?.status;
+  const [firstStatus, setFirstStatus] = useState(status);
+  if (status && !firstStatus) setFirstStatus(status);
+  const isNews = !!fresh || (!!firstStatus && status !== firstStatus);
+
+  useEffect(() => {
+    if (!isNews || !status || status === 'pending') return;
+    if (status === 'credited') haptics.success();
+    else haptics.warning();
+  }, [isNews, status]);
+
+  const breakdown = status === 'credited' && claim?.breakdown;
+  const day = claim && formatDay(claim.posDate ?? claim.visitDate ?? claim.createdAtLocal);
+  return (
+    <Screen
+      title={claim ? statusLookOf(claim).label : 'Receipt'}
+      subtitle={claim && `${checkTitle(claim.checkNumber)} · ${day}`}
+      footer={claim && (isNews || !breakdown) && <ClaimActions claim={claim} />}
+    >
+      <QueryState query={query}>
+        {(loaded) => (
+          <>
+            {breakdown ? (
+              <CreditedClaim claim={loaded} breakdown={breakdown} isNews={isNews} />
+            ) : (
+              <UncreditedClaim claim={loaded} />
+            )}
+            {!(breakdown && isNews) && <ClaimPhoto imagePath={loaded.imagePath} />}
+          </>
+        )}
+      </QueryState>
+    </Screen>
+  );
 }

@@ -1,0 +1,79 @@
+import type { Claim } from '@loyalty/domain/api/claim';
+import { formatCents } from '@loyalty/domain/money';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { goBack } from '@/components/layout/Screen';
+import { FailureNotice } from '@/components/shared/Notice';
+import { Button, type ButtonProps } from '@/components/ui/button';
+import {
+  useCorrectClaimMutation,
+  useDismissClaimMutation,
+  useDisputeClaimMutation,
+} from '@/services/claim';
+import { CorrectionDialog } from './CorrectionDialog';
+
+/** What can be done about a claim. The likeliest act comes first and is filled. */
+export function ClaimActions({ claim }: { claim: Claim }) {
+  const { id, status, checkNumber, visitDate, posTotalCents } = claim;
+  const [isCorrecting, setIsCorrecting] = useState(false);
+  const [fix, fixing] = useCorrectClaimMutation();
+  const [dispute, disputing] = useDisputeClaimMutation();
+  const [dismiss, dismissing] = useDismissClaimMutation();
+  const params = { id };
+
+  const canCorrect = claim.correctionsLeft > 0;
+  const oneTapFix = canCorrect &&
+    claim.isSlip &&
+    posTotalCents !== null && {
+      label: `Use ${formatCents(posTotalCents)}`,
+      isLoading: fixing.isLoading,
+      onPress: () =>
+        fix({ params, body: { checkNumber, visitDate, enteredTotalCents: posTotalCents } }),
+    };
+  const objection = claim.reasonCode === 'already_claimed' &&
+    !claim.isDisputed && {
+      label: 'This is my receipt',
+      isLoading: disputing.isLoading,
+      onPress: () => dispute({ params }),
+    };
+  const correction = canCorrect && { label: 'Correct it', onPress: () => setIsCorrecting(true) };
+  const dismissal = {
+    label: 'Dismiss',
+    isLoading: dismissing.isLoading,
+    onPress: async () => (await dismiss({ params })).error ?? goBack(),
+  };
+  const done = { label: 'Done', needsNetwork: false, onPress: goBack };
+
+  const offered: Record<Claim['status'], (ButtonProps | false)[]> = {
+    credited: [done],
+    pending: [done, correction],
+    mismatch: [oneTapFix, correction, dismissal],
+    rejected: claim.isDisputed
+      ? [done]
+      : objection
+        ? [objection, correction, dismissal]
+        : [dismissal, correction],
+  };
+  const [main = done, ...others] = offered[status].filter((action) => action !== false);
+
+  return (
+    <>
+      <FailureNotice error={fixing.error ?? disputing.error ?? dismissing.error} />
+      <Button size="lg" needsNetwork {...main} />
+      {others.length > 0 && (
+        <View className="flex-row gap-2">
+          {others.map((action) => (
+            <Button
+              key={action.label}
+              variant="outline"
+              className="flex-1"
+              needsNetwork
+              {...action}
+            />
+          ))}
+        </View>
+      )}
+      {isCorrecting && <CorrectionDialog claim={claim} onClose={() => setIsCorrecting(false)} />}
+    </>
+  );
+}

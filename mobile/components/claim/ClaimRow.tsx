@@ -1,0 +1,31 @@
+import type { Claim } from '@loyalty/domain/api/claim';
+import { formatDay } from '@loyalty/domain/calendar';
+import { formatCents } from '@loyalty/domain/money';
+import { router } from 'expo-router';
+import { CardRow } from '@/components/layout/CardRow';
+import { PointsPill } from '@/components/shared/PointsPill';
+import { StatusPill } from '@/components/shared/StatusPill';
+import { checkTitle, statusLookOf } from './claim-status';
+
+/** `isOpen` tints the whole row, for a claim that still needs something. */
+export function ClaimRow({ claim, isOpen = false }: { claim: Claim; isOpen?: boolean }) {
+  const { label, tone } = statusLookOf(claim);
+  const earned = claim.status === 'credited' && !claim.isReversed ? claim.breakdown : null;
+  const day = formatDay(claim.visitDate ?? claim.createdAtLocal);
+  return (
+    <CardRow
+      icon="receipt-long"
+      tone={isOpen ? tone : undefined}
+      title={checkTitle(claim.checkNumber)}
+      subtitle={`${formatCents(claim.enteredTotalCents)} · ${day}`}
+      trailing={
+        earned ? (
+          <PointsPill points={earned.totalPoints} />
+        ) : (
+          <StatusPill label={label} tone={tone} />
+        )
+      }
+      onPress={() => router.push(`/claim/${claim.id}`)}
+    />
+  );
+}

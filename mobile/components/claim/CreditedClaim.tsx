@@ -1,0 +1,83 @@
+import type { Breakdown, Claim } from '@loyalty/domain/api/claim';
+import { POINTS_PER_DOLLAR } from '@loyalty/domain/earning';
+import { formatCents, formatCount } from '@loyalty/domain/money';
+import { TIER_NAMES } from '@loyalty/domain/tiers';
+import { View } from 'react-native';
+import { Card } from '@/components/ui/card';
+import { Text } from '@/components/ui/text';
+import { useAllowsMotion } from '@/hooks/useAllowsMotion';
+import { useCountUp } from '@/hooks/useCountUp';
+import { GoodNews } from './GoodNews';
+import { Figure, Outcome, OutcomeText } from './Outcome';
+
+/** "$40.00 × 10 × 1.1 = 440, plus 10 for the visit". */
+function sumOf({ spendCents, multiplier, basePoints, visitPoints }: Breakdown): string {
+  const product = `${formatCents(spendCents)} × ${POINTS_PER_DOLLAR} × ${multiplier}`;
+  const isExact =
+    spendCents * Math.round(multiplier * 100) * POINTS_PER_DOLLAR === basePoints * 10_000;
+  const base = `${formatCount(basePoints)}${isExact ? '' : ' (rounded down)'}`;
+  return `${product} = ${base}, plus ${visitPoints} for the visit`;
+}
+
+function PointsEarned({ points, isMoving }: { points: number; isMoving: boolean }) {
+  const shown = useCountUp(points, isMoving);
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={`${formatCount(points)} points earned`}
+      className="items-center"
+    >
+      <Text
+        size="5xl"
+        tone="success"
+        className="font-bold"
+        style={{ fontVariant: ['tabular-nums'] }}
+      >
+        +{formatCount(shown)}
+      </Text>
+      <Text bold tone="success">
+        points
+      </Text>
+    </View>
+  );
+}
+
+interface CreditedClaimProps {
+  claim: Claim;
+  breakdown: Breakdown;
+  /** The credit has just happened, rather than being looked up. */
+  isNews: boolean;
+}
+
+export function CreditedClaim({ claim, breakdown, isNews }: CreditedClaimProps) {
+  const { spendCents, multiplier, basePoints, visitPoints, totalPoints, tierBefore } = breakdown;
+  const isMoving = useAllowsMotion() && isNews;
+  const refundedCents = (claim.posTotalCents ?? spendCents) - spendCents;
+  return (
+    <>
+      <Outcome claim={claim} isMoving={isMoving}>
+        {claim.isReversed ? (
+          <OutcomeText>A manager took back the points for this receipt.</OutcomeText>
+        ) : (
+          <>
+            <PointsEarned points={totalPoints} isMoving={isMoving} />
+            <OutcomeText size="sm">{sumOf(breakdown)}</OutcomeText>
+          </>
+        )}
+      </Outcome>
+      {isNews && <GoodNews breakdown={breakdown} />}
+      <Card>
+        <Figure
+          label={refundedCents > 0 ? 'Check total, less refunds' : 'Check total'}
+          value={formatCents(spendCents)}
+        />
+        <Figure label={`${TIER_NAMES[tierBefore]} multiplier`} value={`${multiplier}×`} />
+        <Figure label="Base points" value={formatCount(basePoints)} />
+        <Figure label="Visit credit" value={formatCount(visitPoints)} />
+        <View className="h-px bg-outline-100" />
+        <Figure label="Points earned" value={formatCount(totalPoints)} bold />
+      </Card>
+    </>
+  );
+}

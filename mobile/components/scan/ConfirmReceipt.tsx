@@ -1,0 +1,98 @@
+import {
+  claimFormSchema,
+  EMPTY_CLAIM_FORM,
+  formValuesFrom,
+  type ClaimFormValues,
+} from '@loyalty/domain/claim-form';
+import type { Found, Reading } from '@loyalty/domain/reader/types';
+import { router } from 'expo-router';
+import { useWatch } from 'react-hook-form';
+import { ClaimFields } from '@/components/claim/ClaimFields';
+import { goBack, Screen } from '@/components/layout/Screen';
+import { FormError } from '@/components/shared/fields';
+import { Button, type ButtonProps } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { Text } from '@/components/ui/text';
+import { useVenueClock } from '@/hooks/useClock';
+import { useDraftKeeping } from '@/hooks/useDraftKeeping';
+import { useIsOnline } from '@/hooks/useIsOnline';
+import { submitWith, useSchemaForm } from '@/hooks/useSchemaForm';
+import type { Scan } from '@/services/receipt-scan';
+import { LeaveGuard } from './LeaveGuard';
+import { OutlinedPhoto } from './OutlinedPhoto';
+import { ScanNotice } from './ScanNotice';
+
+/** The lines that were read, or those among them that still give the form's values. */
+function linesOf(reading: Reading | undefined, chosen?: unknown[]) {
+  const found: Found<unknown>[] = reading
+    ? [...reading.checkNumbers, ...reading.totalsCents, ...(reading.date ? [reading.date] : [])]
+    : [];
+  return found.filter(({ value }) => chosen?.includes(value) ?? true).map(({ line }) => line);
+}
+
+interface ConfirmReceiptProps extends Partial<Scan> {
+  draftId: string;
+  /** What a saved draft holds. */
+  savedValues?: ClaimFormValues;
+  action?: ButtonProps;
+}
+
+export function ConfirmReceipt(props: ConfirmReceiptProps) {
+  const { draftId, photo, reading, problem, savedValues, action } = props;
+  const { nowLocal } = useVenueClock();
+  const isOnline = useIsOnline();
+  const form = useSchemaForm(
+    claimFormSchema(nowLocal),
+    savedValues ?? (reading ? formValuesFrom(reading, nowLocal) : EMPTY_CLAIM_FORM),
+  );
+  const values = useWatch({ control: form.control });
+  const { isDirty, isSubmitting } = form.formState;
+  const draft = useDraftKeeping({ draftId, form, photo });
+
+  const submit = submitWith(form, async (checked) => {
+    const { id } = await draft.submit(checked);
+    router.replace(`/claim/${id}?fresh=1`);
+  });
+
+  const isWaiting = draft.isKept && !isSubmitting;
+  return (
+    <Screen
+      title={photo ? 'Check your receipt' : 'Enter your receipt'}
+      action={action && { ...action, isDisabled: isSubmitting }}
+      footer={
+        <>
+          <FormError control={form.control} />
+          {isWaiting && (
+            <Text role="status" size="sm" tone="muted" className="text-center">
+              Saved on this device. It waits on Home until you submit it.
+            </Text>
+          )}
+          {isWaiting && !isOnline ? (
+            <Button label="Submit later" size="lg" variant="outline" onPress={goBack} />
+          ) : (
+            <Button
+              label="Submit"
+              size="lg"
+              needsNetwork
+              isLoading={isSubmitting || draft.isAnswered}
+              onPress={submit}
+            />
+          )}
+        </>
+      }
+    >
+      <ScanNotice problem={problem} visitDate={values.visitDate ?? ''} />
+      {photo && (
+        <OutlinedPhoto
+          photo={photo}
+          inView={linesOf(reading)}
+          outlined={linesOf(reading, Object.values(values))}
+        />
+      )}
+      <Card className="gap-4">
+        <ClaimFields form={form} reading={reading} focusesEmpty={!problem} onSubmit={submit} />
+      </Card>
+      <LeaveGuard isActive={isDirty && !draft.isKept && !isSubmitting && !draft.isAnswered} />
+    </Screen>
+  );
+}

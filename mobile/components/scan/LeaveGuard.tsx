@@ -1,0 +1,24 @@
+import { usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import { useNavigation } from 'expo-router';
+import { useState } from 'react';
+import { ConfirmDialog } from '@/components/shared/ConfirmDialog';
+
+/** Asks before the back arrow, gesture or button throws away what was typed. */
+export function LeaveGuard({ isActive }: { isActive: boolean }) {
+  const navigation = useNavigation();
+  const [leaving, setLeaving] = useState<NavigationAction>();
+  usePreventRemove(isActive, ({ data }) => setLeaving(data.action));
+  return (
+    <ConfirmDialog
+      isOpen={!!leaving}
+      title="Leave this receipt?"
+      message="It has not been submitted, and what you typed will be lost."
+      cancelLabel="Keep editing"
+      confirmLabel="Leave"
+      destructive
+      needsNetwork={false}
+      onConfirm={() => leaving && navigation.dispatch(leaving)}
+      onClose={() => setLeaving(undefined)}
+    />
+  );
+}

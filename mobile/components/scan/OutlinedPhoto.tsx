@@ -1,0 +1,81 @@
+import type { Point, RecognisedLine } from '@loyalty/domain/reader/types';
+import { useState } from 'react';
+import { Pressable, View } from 'react-native';
+import Svg, { Image, Polygon } from 'react-native-svg';
+import { Icon } from '@/components/ui/icon';
+import type { Photo } from '@/constants/photo';
+import { COLORS } from '@/constants/theme';
+
+const CLOSE_UP_HEIGHT = 260;
+
+function cornersOf({ cornerPoints, frame }: RecognisedLine): readonly Point[] {
+  if (cornerPoints?.length || !frame) return cornerPoints ?? [];
+  const { left, top } = frame;
+  const [right, bottom] = [left + frame.width, top + frame.height];
+  return [
+    { x: left, y: top },
+    { x: right, y: top },
+    { x: right, y: bottom },
+    { x: left, y: bottom },
+  ];
+}
+
+/** The part of the photo that holds these lines, with some of the paper around them. */
+function regionAround(lines: RecognisedLine[], { width, height }: Photo) {
+  const corners = lines.flatMap(cornersOf);
+  if (corners.length === 0) return { x: 0, y: 0, width, height };
+  const margin = Math.max(width, height) * 0.04;
+  const [xs, ys] = [corners.map(({ x }) => x), corners.map(({ y }) => y)];
+  const [x, y] = [Math.min(...xs) - margin, Math.min(...ys) - margin];
+  return { x, y, width: Math.max(...xs) + margin - x, height: Math.max(...ys) + margin - y };
+}
+
+interface OutlinedPhotoProps {
+  photo: Photo;
+  /** Every line that a value could come from: the close-up stays still as the member chooses. */
+  inView: RecognisedLine[];
+  outlined: RecognisedLine[];
+}
+
+/** A close-up of where the values were read. A tap shows the whole photo. */
+export function OutlinedPhoto({ photo, inView, outlined }: OutlinedPhotoProps) {
+  const [isWhole, setIsWhole] = useState(false);
+  const { x, y, width, height } = regionAround(isWhole ? [] : inView, photo);
+  return (
+    <Pressable
+      role="button"
+      aria-label={isWhole ? 'Show less of the photo' : 'Show the whole photo'}
+      onPress={() => setIsWhole(!isWhole)}
+      className="overflow-hidden rounded-xl bg-background-900 active:opacity-70"
+      style={isWhole ? { aspectRatio: width / height } : { height: CLOSE_UP_HEIGHT }}
+    >
+      <Svg width="100%" height="100%" viewBox={`${x} ${y} ${width} ${height}`}>
+        <Image href={{ uri: photo.uri }} width={photo.width} height={photo.height} />
+        {[...new Set(outlined)]
+          .map(cornersOf)
+          .map(
+            (corners, index) =>
+              corners.length > 0 && (
+                <Polygon
+                  key={index}
+                  testID="outline"
+                  points={corners.map((corner) => `${corner.x},${corner.y}`).join(' ')}
+                  fill={COLORS.primary[300]}
+                  fillOpacity={0.25}
+                  stroke={COLORS.primary[500]}
+                  strokeWidth={Math.max(width, height) / 200}
+                  strokeLinejoin="round"
+                />
+              ),
+          )}
+      </Svg>
+      <View className="absolute bottom-2 right-2 rounded-full bg-black/60 p-1.5">
+        <Icon
+          name={isWhole ? 'close-fullscreen' : 'open-in-full'}
+          size={16}
+          className="text-white"
+        />
+      </View>
+    </Pressable>
+  );
+}

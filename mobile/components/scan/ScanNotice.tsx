@@ -1,0 +1,35 @@
+import { formatDayWithYear, type Day } from '@loyalty/domain/calendar';
+import { isPastClaiming } from '@loyalty/domain/claim-form';
+import { CLAIM_WINDOW_DAYS } from '@loyalty/domain/matching';
+import { Notice } from '@/components/shared/Notice';
+import { useVenueClock } from '@/hooks/useClock';
+import type { Scan } from '@/services/receipt-scan';
+
+const PROBLEMS = {
+  blank: {
+    title: 'No text in this photo',
+    message: 'Retake it with the receipt in the frame, or type the details below.',
+  },
+  unreadable: {
+    title: 'We couldn’t read this photo',
+    message: 'Flatten the receipt, add some light and retake it, or type the details below.',
+  },
+  engine_failed: {
+    title: 'Reading isn’t working just now',
+    message: 'Type the details below. Your photo still goes with them.',
+  },
+};
+
+/** What is wrong with the photo, if anything. */
+export function ScanNotice({ problem, visitDate }: Pick<Scan, 'problem'> & { visitDate: Day }) {
+  const { nowLocal } = useVenueClock();
+  if (problem) return <Notice tone="warning" {...PROBLEMS[problem]} />;
+  if (!visitDate || !isPastClaiming(visitDate, nowLocal)) return null;
+  return (
+    <Notice
+      tone="warning"
+      title={`This receipt is dated ${formatDayWithYear(visitDate)}`}
+      message={`That is more than ${CLAIM_WINDOW_DAYS} days ago, too old to claim. If we misread it, choose the right day below.`}
+    />
+  );
+}

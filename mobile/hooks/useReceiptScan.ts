@@ -1,0 +1,60 @@
+import { useEffect, useRef, useState } from 'react';
+import type { Photo } from '@/constants/photo';
+import { shrinkPhoto } from '@/services/photo-shrinking';
+import { discardWorkingCopy } from '@/services/photo-storage';
+import { scanPhoto, type Scan } from '@/services/receipt-scan';
+import { warmUpRecognition } from '@/services/text-recognition';
+import { useVenueQuery } from '@/services/venue';
+
+type Stage =
+  | { name: 'aiming'; trouble?: string }
+  | { name: 'reading'; photo?: Photo }
+  | ({ name: 'confirming' } & Partial<Scan>);
+
+const NO_PICTURE = 'That did not give a picture. Try again, or type the receipt in.';
+
+/** The way from the camera to the form. */
+export function useReceiptScan() {
+  const checkLabel = useVenueQuery().data?.checkLabel;
+  const [stage, setStage] = useState<Stage>({ name: 'aiming' });
+  /** Rises whenever the member moves on, so that a late reading is dropped. */
+  const attempt = useRef(0);
+  const workingCopies = useRef<string[]>([]);
+
+  useEffect(() => {
+    warmUpRecognition();
+    const copies = workingCopies.current;
+    return () => copies.forEach((uri) => discardWorkingCopy(uri).catch(() => undefined));
+  }, []);
+
+  function moveTo(next: Stage) {
+    attempt.current += 1;
+    setStage(next);
+  }
+
+  /** `getPicture` is the shutter or the picker, and gives nothing if the member backs out. */
+  async function read(getPicture: () => Promise<string | undefined>) {
+    const mine = (attempt.current += 1);
+    const show = (next: Stage) => attempt.current === mine && setStage(next);
+    try {
+      const uri = await getPicture();
+      if (!uri) return;
+      show({ name: 'reading' });
+      const photo = await shrinkPhoto({ uri });
+      workingCopies.current.push(uri, photo.uri);
+      show({ name: 'reading', photo });
+      const scan = await scanPhoto({ photo, checkLabel });
+      workingCopies.current.push(scan.photo.uri);
+      show({ name: 'confirming', ...scan });
+    } catch {
+      show({ name: 'aiming', trouble: NO_PICTURE });
+    }
+  }
+
+  return {
+    stage,
+    read,
+    retake: () => moveTo({ name: 'aiming' }),
+    typeIn: () => moveTo({ name: 'confirming', photo: 'photo' in stage ? stage.photo : undefined }),
+  };
+}

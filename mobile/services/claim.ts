@@ -1,0 +1,77 @@
+import { claimRoutes, type Claim } from '@loyalty/domain/api/claim';
+import type { Dispatch } from '@reduxjs/toolkit';
+import { api, mutation, pagedQuery, POINTS_TAGS, query } from './api';
+
+export const CLAIM_POLL_MS = 30_000;
+
+export const pollingWhilePending = (claims: (Claim | undefined)[]) => ({
+  pollingInterval: claims.some((claim) => claim?.status === 'pending') ? CLAIM_POLL_MS : 0,
+  skipPollingIfUnfocused: true,
+});
+
+/** The argument of `useOpenClaimsQuery`, so that its callers share one request. */
+export const OPEN_CLAIMS = { query: { filter: 'open' } } as const;
+
+interface Lifecycle<Data> {
+  dispatch: Dispatch;
+  queryFulfilled: Promise<{ data: Data }>;
+}
+
+/** Whoever made the request shows its failure. */
+const answerOf = <Data>({ queryFulfilled }: Lifecycle<Data>) =>
+  queryFulfilled.then(({ data }) => data).catch(() => undefined);
+
+/** The result screen shows a claim from the answer that changed it, with no second request. */
+async function showAtOnce(_: unknown, lifecycle: Lifecycle<Claim>): Promise<void> {
+  const value = await answerOf(lifecycle);
+  if (!value) return;
+  const arg = { params: { id: value.id } };
+  lifecycle.dispatch(claimApi.util.upsertQueryEntries([{ endpointName: 'claim', arg, value }]));
+}
+
+/** A pending claim is settled on the server, so a poll is the only news that points have come. */
+const refreshPointsOnSettling =
+  <Data>(claimsIn: (data: Data) => Claim[]) =>
+  async (_: unknown, lifecycle: Lifecycle<Data> & { getCacheEntry: () => { data?: Data } }) => {
+    const pendingIn = (data?: Data) =>
+      (data ? claimsIn(data) : []).filter(({ status }) => status === 'pending').map(({ id }) => id);
+    const before = pendingIn(lifecycle.getCacheEntry().data);
+    const answer = await answerOf(lifecycle);
+    if (answer && before.some((id) => !pendingIn(answer).includes(id))) {
+      lifecycle.dispatch(api.util.invalidateTags([...POINTS_TAGS]));
+    }
+  };
+
+const CHANGES_A_CLAIM = {
+  invalidatesTags: ['Claim', ...POINTS_TAGS],
+  onQueryStarted: showAtOnce,
+} as const;
+
+export const claimApi = api.enhanceEndpoints({ addTagTypes: ['Claim'] }).injectEndpoints({
+  endpoints: (build) => ({
+    claim: query(build, claimRoutes.get, {
+      providesTags: ['Claim'],
+      keepOffline: true,
+      onQueryStarted: refreshPointsOnSettling((claim: Claim) => [claim]),
+    }),
+    openClaims: query(build, claimRoutes.list, {
+      providesTags: ['Claim'],
+      keepOffline: true,
+      onQueryStarted: refreshPointsOnSettling(({ items }: { items: Claim[] }) => items),
+    }),
+    claims: pagedQuery(build, claimRoutes.list, { providesTags: ['Claim'] }),
+    submitClaim: mutation(build, claimRoutes.submit, CHANGES_A_CLAIM),
+    correctClaim: mutation(build, claimRoutes.correct, CHANGES_A_CLAIM),
+    disputeClaim: mutation(build, claimRoutes.dispute, CHANGES_A_CLAIM),
+    dismissClaim: mutation(build, claimRoutes.dismiss, { invalidatesTags: ['Claim'] }),
+  }),
+});
+
+export const {
+  useClaimQuery,
+  useOpenClaimsQuery,
+  useClaimsInfiniteQuery,
+  useCorrectClaimMutation,
+  useDisputeClaimMutation,
+  useDismissClaimMutation,
+} = claimApi;
