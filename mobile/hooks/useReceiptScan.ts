@@ -2,8 +2,7 @@ import { useEffect, useRef, useState } from 'react';
 import type { Photo } from '@/constants/photo';
 import { shrinkPhoto } from '@/services/photo-shrinking';
 import { discardWorkingCopy } from '@/services/photo-storage';
-import { scanPhoto, type Scan } from '@/services/receipt-scan';
-import { warmUpRecognition } from '@/services/text-recognition';
+import { scanPhoto, warmUpScanning, type Scan } from '@/services/receipt-scan';
 import { useVenueQuery } from '@/services/venue';
 
 type Stage =
@@ -22,7 +21,7 @@ export function useReceiptScan() {
   const workingCopies = useRef<string[]>([]);
 
   useEffect(() => {
-    warmUpRecognition();
+    warmUpScanning();
     const copies = workingCopies.current;
     return () => copies.forEach((uri) => discardWorkingCopy(uri).catch(() => undefined));
   }, []);

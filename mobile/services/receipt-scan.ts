@@ -5,7 +5,7 @@ import type { Reading, ReadOptions } from '@loyalty/domain/reader/types';
 import type { Photo } from '@/constants/photo';
 import { shrinkPhoto } from './photo-shrinking';
 import { discardWorkingCopy } from './photo-storage';
-import { recogniseLines } from './text-recognition';
+import { recogniseLines, warmUpRecognition } from './text-recognition';
 
 export interface Scan {
   /** Turned upright where it was not, so the reading's boxes fit it. */
@@ -15,6 +15,17 @@ export interface Scan {
 }
 
 const NOTHING_READ: Reading = { checkNumbers: [], totalsCents: [], date: null };
+
+const PRACTICE_LINES = ['Check 1', '01/01/2020', 'Subtotal 1.00', 'Tax 0.10', 'Total 1.10'];
+
+/** Loads the engine, and has the reader's patterns compiled, while the member is still aiming. */
+export function warmUpScanning(): void {
+  warmUpRecognition();
+  const practise = () => readReceipt(PRACTICE_LINES.map((text) => ({ text })));
+  // Twice, since V8 compiles a pattern on its second run.
+  setTimeout(practise);
+  setTimeout(practise);
+}
 
 async function lookAt(original: Photo, turn: Turn) {
   const photo = turn ? await shrinkPhoto({ uri: original.uri, turn }) : original;
