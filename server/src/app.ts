@@ -1,0 +1,95 @@
+import helmet from '@fastify/helmet';
+import swagger from '@fastify/swagger';
+import { SERVER_TIME_HEADER } from '@loyalty/domain/api/route';
+import fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
+import { jsonSchemaTransform } from 'fastify-type-provider-zod';
+import { version } from '../../package.json';
+import type { Context } from './context';
+import { notFound } from './errors';
+import { serveAccount } from './routes/account';
+import { serveAuth } from './routes/auth';
+import { serveChecks } from './routes/check';
+import { serveClaims } from './routes/claim';
+import { serveDesk } from './routes/desk';
+import { answerFailure } from './routes/failures';
+import { enforceAccess, type RouteGroup } from './routes/handle';
+import { serveMember } from './routes/member';
+import { serveOutings } from './routes/outings';
+import { servePhotos } from './routes/photo';
+import { serveRegister } from './routes/register';
+import { serveRewards } from './routes/rewards';
+import { validateWithZod } from './routes/validation';
+import { serveVenue } from './routes/venue';
+import { serveWallet } from './routes/wallet';
+import { serveWebApp } from './routes/web-app';
+
+const MAX_BODY_BYTES = 64 * 1024;
+
+const API: RouteGroup[] = [
+  serveVenue,
+  serveAuth,
+  serveMember,
+  serveAccount,
+  serveClaims,
+  servePhotos,
+  serveChecks,
+  serveRegister,
+  serveDesk,
+  serveRewards,
+  serveOutings,
+  serveWallet,
+];
+
+/** `extras` are routes that a real venue does not have, such as the demo's. */
+export async function buildApp(ctx: Context, extras: RouteGroup[] = []): Promise<FastifyInstance> {
+  const app = fastify({
+    loggerInstance: ctx.log as FastifyBaseLogger,
+    // Addresses can hold codes and names.
+    logController: new LogController({ disableRequestLogging: true }),
+    bodyLimit: MAX_BODY_BYTES,
+    trustProxy: ctx.settings.TRUSTED_PROXIES ?? false,
+    frameworkErrors: answerFailure,
+  });
+
+  await app.register(helmet, {
+    // With helmet's opener policy, this lets the browser's text recognition use threads.
+    crossOriginEmbedderPolicy: true,
+    contentSecurityPolicy: {
+      directives: {
+        scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
+        styleSrc: ["'self'", "'unsafe-inline'"],
+        fontSrc: ["'self'", 'data:'],
+        imgSrc: ["'self'", 'data:', 'blob:'],
+        mediaSrc: ["'self'", 'blob:'],
+        connectSrc: ["'self'", 'data:', 'blob:'],
+        workerSrc: ["'self'", 'blob:'],
+        upgradeInsecureRequests: null,
+      },
+    },
+  });
+  await app.register(swagger, {
+    openapi: {
+      openapi: '3.1.0',
+      info: { title: 'Restaurant Loyalty', version },
+      components: { securitySchemes: { bearer: { type: 'http', scheme: 'bearer' } } },
+    },
+    transform: jsonSchemaTransform,
+  });
+
+  app.addHook('onRequest', (request, reply, done) => {
+    reply.header(SERVER_TIME_HEADER, ctx.clock.now());
+    if (request.routeOptions.config.route) reply.header('cache-control', 'no-store');
+    done();
+  });
+  app.setErrorHandler(answerFailure);
+  app.setNotFoundHandler((request, reply) => answerFailure(notFound('address'), request, reply));
+  validateWithZod(app);
+  enforceAccess(app, ctx);
+
+  for (const serve of [...API, ...extras]) serve(app, ctx);
+  app.get('/openapi.json', { config: { access: 'public' }, schema: { hide: true } }, () =>
+    app.swagger(),
+  );
+  await serveWebApp(app);
+  return app;
+}

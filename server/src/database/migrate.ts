@@ -1,0 +1,38 @@
+import { Migrator, sql, type Migration } from 'kysely';
+import { SetupError } from '../errors';
+import { members } from './migrations/0001-members';
+import { claims } from './migrations/0002-claims';
+import { rewards } from './migrations/0003-rewards';
+import { venue } from './migrations/0004-venue';
+import { account } from './migrations/0005-account';
+import { DDL, type Statements } from './migrations/ddl';
+import type { Engine, Sql } from './types';
+
+/** Append only: a released migration is never edited. */
+const MIGRATIONS: Record<string, Statements> = {
+  '0001-members': members,
+  '0002-claims': claims,
+  '0003-rewards': rewards,
+  '0004-venue': venue,
+  '0005-account': account,
+};
+
+export async function migrate(db: Sql, engine: Engine): Promise<void> {
+  const asMigration = (statements: Statements): Migration => ({
+    async up(tx) {
+      for (const statement of statements(DDL[engine])) await sql.raw(statement).execute(tx);
+    },
+  });
+  const migrations = Object.fromEntries(
+    Object.entries(MIGRATIONS).map(([name, statements]) => [name, asMigration(statements)]),
+  );
+
+  const migrator = new Migrator({ db, provider: { getMigrations: async () => migrations } });
+  const { error } = await migrator.migrateToLatest();
+  if (error instanceof Error && /previously executed migration .* is missing/.test(error.message)) {
+    throw new SetupError(
+      'This database was written by a newer release. Upgrade restaurant-loyalty, or restore a backup.',
+    );
+  }
+  if (error) throw error;
+}

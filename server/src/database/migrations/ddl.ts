@@ -1,0 +1,37 @@
+import type { Engine } from '../types';
+
+/** All that differs by engine in a schema. Instants are epoch milliseconds and flags are 0 or 1. */
+export interface Ddl {
+  /** Text that sorts byte by byte: ids, days and codes. */
+  key: string;
+  bytes: string;
+  /** Ends a table of small rows that are found by their primary key. */
+  clustered: string;
+  appendOnly(table: string): string[];
+}
+
+export type Statements = (ddl: Ddl) => string[];
+
+export const DDL: Record<Engine, Ddl> = {
+  sqlite: {
+    key: 'text',
+    bytes: 'blob',
+    clustered: 'without rowid',
+    appendOnly: (table) =>
+      ['update', 'delete'].map(
+        (change) => `create trigger ${table}_no_${change} before ${change} on "${table}"
+          begin select raise(abort, '${table} is append-only'); end`,
+      ),
+  },
+  postgres: {
+    key: 'text collate "C"',
+    bytes: 'bytea',
+    clustered: '',
+    appendOnly: (table) => [
+      `create function ${table}_refuse() returns trigger language plpgsql as
+        $$ begin raise exception '${table} is append-only'; end $$`,
+      `create trigger ${table}_append_only before update or delete or truncate on "${table}"
+        execute function ${table}_refuse()`,
+    ],
+  },
+};

@@ -1,0 +1,84 @@
+import type { Check } from '@loyalty/domain/api/check';
+import type { Claim } from '@loyalty/domain/api/claim';
+import type { Day } from '@loyalty/domain/calendar';
+import type { Tier } from '@loyalty/domain/tiers';
+import type { ReasonCode } from '@loyalty/domain/verdict';
+import type { Flag } from './flag';
+
+export interface CheckRow {
+  id: string;
+  number: string;
+  status: Check['status'];
+  /** The business day of opening. */
+  businessDay: Day;
+  openedDay: Day;
+  closedDay: Day | null;
+  /** The business day of closing, or of opening while it is open. */
+  spendDay: Day;
+  openedAt: number;
+  closedAt: number | null;
+  updatedAt: number;
+  totalCents: number;
+  subtotalCents: number | null;
+  tipCents: number | null;
+  refundedCents: number;
+  /** Where its latest record came from. */
+  source: string;
+  receivedAt: number;
+  /** When a miss first showed its total. */
+  exposedAt: number | null;
+}
+
+export interface ClaimRow {
+  id: string;
+  memberId: string;
+  idempotencyKey: string | null;
+  checkNumber: string;
+  enteredTotalCents: number;
+  visitDate: Day | null;
+  status: Claim['status'];
+  reasonCode: ReasonCode | null;
+  /** Why it is on the manager's list. */
+  review: 'held' | 'disputed' | 'refunded' | null;
+  checkId: string | null;
+  /** Set only when the member may see them. */
+  posTotalCents: number | null;
+  posDate: Day | null;
+  isSlip: Flag;
+  attempts: number;
+  corrections: number;
+  createdAt: number;
+  createdDay: Day;
+  /** When it was made or last corrected. */
+  submittedAt: number;
+  nextRetryAt: number | null;
+  /** Until then, a check that arrives with its number may still settle it. */
+  waitsUntil: number | null;
+  /** When it left the member's open list. */
+  dismissedAt: number | null;
+  hasPhoto: Flag;
+
+  // The credit as it was given.
+  earnedOnCents: number | null;
+  multiplierHundredths: number | null;
+  tierBefore: Tier | null;
+  tierAfter: Tier | null;
+  /** With the visit credit. */
+  points: number | null;
+
+  /** What counts toward the tier today, which a later refund lowers. */
+  spendCents: number;
+  spendDay: Day | null;
+  /** What it took from the allowance for possible guesses. */
+  doubtfulCents: number;
+  reversedAt: number | null;
+}
+
+export interface ClaimTables {
+  checks: CheckRow;
+  /** The id under which each source knows a check. */
+  checkSources: { externalId: string; source: string; checkId: string };
+  claims: ClaimRow;
+  misses: { id: string; memberId: string; checkId: string; createdAt: number };
+  photos: { claimId: string; memberId: string; createdAt: number; jpeg: Buffer };
+}

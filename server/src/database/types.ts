@@ -1,0 +1,26 @@
+import type { Kysely } from 'kysely';
+import type { AccountTables } from './tables/account';
+import type { ClaimTables } from './tables/claims';
+import type { MemberTables } from './tables/members';
+import type { RewardTables } from './tables/rewards';
+import type { VenueTables } from './tables/venue';
+
+export type Tables = MemberTables & ClaimTables & RewardTables & VenueTables & AccountTables;
+
+/** Where queries run: `db.read`, or the transaction that `db.write` hands out. */
+export type Sql = Kysely<Tables>;
+
+export type Engine = 'sqlite' | 'postgres';
+
+export interface Database {
+  engine: Engine;
+  /** Sees what is committed. Never use it inside `write`. */
+  read: Sql;
+  /**
+   * Runs `work` atomically and as though it ran alone, on either engine, so no service locks rows.
+   * It resolves once the commit is on disk. `work` awaits only SQL on `tx`, since any other wait
+   * stalls every writer, and it has no other effects, since it may be run again.
+   */
+  write<Result>(work: (tx: Sql) => Promise<Result>): Promise<Result>;
+  close(): Promise<void>;
+}

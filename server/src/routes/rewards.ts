@@ -1,0 +1,3 @@
+import type { RouteGroup } from './handle';
+
+export const serveRewards: RouteGroup = () => {};

@@ -1,0 +1,9 @@
+import { venueRoutes } from '@loyalty/domain/api/venue';
+import { getVenue, setCheckLabel } from '../services/venue';
+import { handle, type RouteGroup } from './handle';
+
+export const serveVenue: RouteGroup = (app, ctx) => {
+  handle(app, venueRoutes.health, () => getVenue(ctx).then(() => ({ status: 'ok' as const })));
+  handle(app, venueRoutes.get, () => getVenue(ctx));
+  handle(app, venueRoutes.setReceiptSettings, ({ body }) => setCheckLabel(ctx, body));
+};

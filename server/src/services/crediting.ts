@@ -1,0 +1,84 @@
+import { basePointsFor, VISIT_POINTS } from '@loyalty/domain/earning';
+import { formatCents } from '@loyalty/domain/money';
+import { higherTier, ruleFor, tierForSpend } from '@loyalty/domain/tiers';
+import { keptCents } from '@loyalty/domain/verdict';
+import type { Context } from '../context';
+import type { CheckRow, ClaimRow } from '../database/tables/claims';
+import type { Sql } from '../database/types';
+import { CREDITED, type Claimant, type ClaimedCheck } from './claim-facts';
+import { saveClaim, UNJUDGED } from './claim-store';
+import { postPoints } from './ledger';
+import { settleReferral } from './referral';
+import { currentWindowStart, loadTierRules, recountSpend, saveStanding } from './standing';
+
+interface Credit {
+  claim: ClaimRow;
+  check: ClaimedCheck;
+  claimant: Claimant;
+  /** It uses up the allowance for possible guesses. */
+  isDoubtful: boolean;
+}
+
+/** Pays a claim: the points at the tier held before this check, the visit, and any rise in tier. */
+export async function creditClaim(ctx: Context, tx: Sql, credit: Credit): Promise<ClaimRow> {
+  const { claim, check, claimant } = credit;
+  const { id: refId, memberId } = claim;
+  const rules = await loadTierRules(tx);
+  const spendCents = keptCents(check);
+  const { multiplierHundredths } = ruleFor(rules, claimant.tier);
+  const basePoints = basePointsFor(spendCents, multiplierHundredths);
+
+  const counts = check.spendDay >= currentWindowStart(ctx);
+  const spend90dCents = claimant.spendCents + (counts ? spendCents : 0);
+  const tier = higherTier(claimant.tier, tierForSpend(rules, spend90dCents));
+
+  const credited: ClaimRow = {
+    ...claim,
+    ...UNJUDGED,
+    status: 'credited',
+    checkId: check.id,
+    posTotalCents: check.totalCents,
+    posDate: check.businessDay,
+    earnedOnCents: spendCents,
+    multiplierHundredths,
+    tierBefore: claimant.tier,
+    tierAfter: tier,
+    points: basePoints + VISIT_POINTS,
+    spendCents,
+    spendDay: check.spendDay,
+    doubtfulCents: credit.isDoubtful ? spendCents : 0,
+  };
+  await saveClaim(tx, credited);
+
+  const description = `Check ${check.number}, ${formatCents(spendCents)}`;
+  await postPoints(ctx, tx, memberId, [
+    { type: 'receipt', points: basePoints, refId, description },
+    { type: 'visit', points: VISIT_POINTS, refId, description: `Visit, check ${check.number}` },
+  ]);
+  await saveStanding(tx, { id: memberId, spend90dCents, tier });
+  if (claimant.referredBy) await settleReferral(ctx, tx, { refereeId: memberId });
+  if (check.heldClaimId) await rejectHeldClaims(tx, credited);
+  return credited;
+}
+
+/** A held claim reserves nothing, so it loses when another is credited. */
+async function rejectHeldClaims(tx: Sql, { checkId, memberId }: ClaimRow): Promise<void> {
+  const held = tx.selectFrom('claims').selectAll().where('checkId', '=', checkId);
+  for (const claim of await held.where('review', '=', 'held').execute()) {
+    const reasonCode = claim.memberId === memberId ? 'claimed_by_you' : 'already_claimed';
+    await saveClaim(tx, { ...claim, ...UNJUDGED, status: 'rejected', reasonCode, checkId });
+  }
+}
+
+/** A refund or void after a credit lowers the spend and calls a manager. It never takes points. */
+export async function followRefund(ctx: Context, tx: Sql, check: CheckRow): Promise<void> {
+  const lowered = await tx
+    .updateTable('claims')
+    .set({ spendCents: keptCents(check), review: 'refunded' })
+    .where('checkId', '=', check.id)
+    .where('status', '=', CREDITED)
+    .where('spendCents', '>', keptCents(check))
+    .returning('memberId')
+    .executeTakeFirst();
+  if (lowered) await recountSpend(ctx, tx, lowered.memberId);
+}

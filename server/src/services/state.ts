@@ -1,0 +1,21 @@
+import { prepared } from '../database/prepared';
+import type { Sql } from '../database/types';
+
+const selectValue = prepared((sql, { name }: { name: string }) =>
+  sql.selectFrom('state').select('value').where('name', '=', name),
+);
+
+const upsertValue = prepared((sql, { name, value }: { name: string; value: string }) =>
+  sql
+    .insertInto('state')
+    .values({ name, value })
+    .onConflict((conflict) => conflict.column('name').doUpdateSet({ value })),
+);
+
+export async function readState(sql: Sql, name: string): Promise<string | undefined> {
+  return (await selectValue(sql, { name }))[0]?.value;
+}
+
+export async function writeState(tx: Sql, name: string, value: string): Promise<void> {
+  await upsertValue(tx, { name, value });
+}
