@@ -1,0 +1,64 @@
+import type { Page } from '@playwright/test';
+import { button, expect, field, heading, screenshot, tab, test, text } from './support';
+
+const stored = (page: Page) => page.evaluate(() => JSON.stringify(localStorage));
+
+test('a sign-in that the server has ended returns to the sign-in screen', async ({
+  venue,
+  open,
+}) => {
+  const member = await venue.member({ balance: 640 });
+  const page = await open(member);
+  await expect(page.getByTestId('balance')).toHaveText('640');
+
+  await member.post('/auth/logout');
+  await page.reload();
+  await expect(heading(page, 'Sign in')).toBeVisible();
+  await expect(text(page, /^You were signed out/)).toBeVisible();
+  await screenshot(page, 'sign-in-expired');
+
+  await field(page, 'E-mail').fill(member.email);
+  await field(page, 'Password').fill(member.password);
+  await field(page, 'Password').press('Enter');
+  await expect(page.getByTestId('balance')).toHaveText('640');
+});
+
+test('a time-out shows the retry banner over the saved balance', async ({ venue, open }) => {
+  const member = await venue.member({ balance: 900 });
+  const page = await open(member);
+  await expect.poll(() => stored(page)).toContain(member.email);
+  await member.claim(await venue.ringUp({ totalCents: 1000 }));
+
+  await page.route('**/me', () => {});
+  await page.reload();
+  await expect(page.getByTestId('balance')).toHaveText('900');
+  await expect(text(page, /^Can’t reach the venue — updated/)).toBeVisible({ timeout: 40_000 });
+  await screenshot(page, 'home-retry');
+
+  await page.unroute('**/me');
+  await button(page, 'Retry').click();
+  await expect(page.getByTestId('balance')).toHaveText('1,010');
+  await expect(button(page, 'Retry')).toBeHidden();
+});
+
+test('signing out leaves nothing of the member in the browser, and ends the token', async ({
+  venue,
+  open,
+}) => {
+  const member = await venue.member({ name: 'Priya Raman', balance: 4321 });
+  const page = await open(member);
+  await expect.poll(() => stored(page)).toContain('Opening balance');
+
+  await tab(page, 'Account').click();
+  await button(page, 'Sign out').click();
+  await expect(heading(page, 'Sign in')).toBeVisible();
+
+  const traces = [member.id, member.email, member.token, 'Priya', 'Opening balance'];
+  await expect
+    .poll(async () => {
+      const left = await stored(page);
+      return traces.filter((trace) => left.includes(trace));
+    })
+    .toEqual([]);
+  await expect.poll(async () => (await member.get('/me')).status).toBe(401);
+});

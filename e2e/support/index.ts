@@ -1,0 +1,4 @@
+export { expect } from '@playwright/test';
+export { chromiumOptions } from './chromium';
+export { test } from './fixtures';
+export * from './screen';
