@@ -7,6 +7,8 @@ configure({ asyncUtilTimeout: 20_000 });
 axios.defaults.proxy = false;
 
 beforeEach(async () => {
+  // Real answers arrive when they will, outside any act(), so tests wait for what they expect.
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
   device.isOnline = true;
   device.keychain.clear();
   await AsyncStorage.clear();
