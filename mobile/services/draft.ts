@@ -1,6 +1,6 @@
 // Thunks that take a draft from the device to the venue.
 import type { Claim } from '@loyalty/domain/api/claim';
-import { photoRoutes } from '@loyalty/domain/api/photo';
+import { PHOTO_TYPE, photoRoutes } from '@loyalty/domain/api/photo';
 import type { CheckedClaimForm } from '@loyalty/domain/claim-form';
 import { nanoid } from '@reduxjs/toolkit';
 import type { AppDispatch, RootState } from '@/store';
@@ -23,7 +23,7 @@ export const discardDraft = (draftId: string) => (dispatch: AppDispatch) => {
 const uploadPhoto = (claimId: string, photo: ArrayBuffer) => async (dispatch: AppDispatch) => {
   const request = {
     ...requestFor(photoRoutes.upload, { params: { id: claimId } }),
-    headers: { 'Content-Type': 'image/jpeg' },
+    headers: { 'Content-Type': PHOTO_TYPE },
     data: photo,
     timeout: UPLOAD_TIMEOUT_MS,
   };

@@ -1,19 +1,17 @@
-import { z } from 'zod';
 import { idParams } from './fields';
 import { route } from './route';
 
 export const MAX_PHOTO_BYTES = 2 * 1024 * 1024;
 export const PHOTO_KEPT_DAYS = 90;
-export const PHOTO_TYPES = ['image/jpeg', 'image/png', 'image/webp'] as const;
+export const PHOTO_TYPE = 'image/jpeg';
 
 export const photoRoutes = {
   upload: route({
     method: 'PUT',
     path: '/claims/:id/photo',
     access: 'member',
-    summary: 'Attach a photo to your claim: the body is a JPEG, PNG or WebP of at most 2 MB',
+    summary: 'Attach a photo to your claim: the body is a JPEG of at most 2 MB',
     params: idParams,
-    response: z.object({ imagePath: z.string() }),
   }),
   get: route({
     method: 'GET',
