@@ -32,7 +32,7 @@ test('a time-out shows the retry banner over the saved balance', async ({ venue,
   await page.route('**/me', () => {});
   await page.reload();
   await expect(page.getByTestId('balance')).toHaveText('900');
-  await expect(text(page, /^Can’t reach the venue — updated/)).toBeVisible({ timeout: 40_000 });
+  await expect(text(page, /^No answer — updated/)).toBeVisible({ timeout: 40_000 });
   await screenshot(page, 'home-retry');
 
   await page.unroute('**/me');

@@ -52,7 +52,7 @@ export function ConnectionBanner({
   if (stale.length === 0) return null;
   const isRetrying = stale.some(({ isFetching }) => isFetching);
   return (
-    <Banner icon="sync-problem" problem="Can’t reach the venue" watched={stale}>
+    <Banner icon="sync-problem" problem="No answer" watched={stale}>
       <Button label="Retry" size="sm" variant="outline" isLoading={isRetrying} onPress={onRetry} />
     </Banner>
   );

@@ -18,9 +18,9 @@ export function serveVenue(settings?: Record<string, string>) {
 }
 
 // Not `renderRouter`, which fakes the timers that real requests need.
-const routes = getMockContext(path.join(__dirname, '../../app'));
-
 async function start(location: string) {
+  // A new context each time, or on Android the router would resume where it last was.
+  const routes = getMockContext(path.join(__dirname, '../../app'));
   render(<ExpoRoot context={routes} location={location} />);
   await screen.findAllByRole('heading');
 }

@@ -13,7 +13,7 @@ const MENU: Record<string, Entry[]> = {
     ['/manage/claims', 'fact-check', 'Claims', 'Receipts that need a decision'],
     ['/manage/members', 'group', 'Members', 'Balances, history and roles'],
     ['/manage/checks', 'receipt-long', 'Checks', 'Find a check and who claimed it'],
-    ['/manage/events', 'calendar-month', 'Events', 'Bands, tastings and signature events'],
+    ['/manage/events', 'calendar-month', 'Events', 'Bands, tastings and more'],
   ],
   'Set-up': [
     ['/manage/ladder', 'redeem', 'Reward ladder', 'The eight steps and their costs'],
