@@ -45,9 +45,11 @@ export const setOnline = (isOnline: boolean) =>
     device.networkListeners.forEach((listener) => listener({ isConnected: isOnline }));
   });
 
-/** Waits for a button to be there and enabled, and presses it; of several, the last. */
+/** Waits for a button or tab to be there and enabled, and presses it; of several, the last. */
 export async function press(name: string | RegExp) {
-  const buttons = await waitFor(() => screen.getAllByRole('button', { name, disabled: false }));
+  const buttons = await waitFor(() =>
+    screen.getAllByRole(/^(button|tab)$/, { name, disabled: false }),
+  );
   await act(async () => void fireEvent.press(buttons.at(-1)!));
 }
 

@@ -1,2 +1,2 @@
-// Stands for global.css. Class names are not applied in Jest; the browser tests see the look.
+// Stands for global.css. See native-styles.test.tsx for the test that applies class names.
 export {};
