@@ -28,7 +28,9 @@ test.each([
 });
 
 test('a note written up the margin does not turn the page', () => {
-  expect(turnsToTry([...linesRunning('right', PRINT), ...linesRunning('up', ['Thanks'])])).toEqual([]);
+  expect(turnsToTry([...linesRunning('right', PRINT), ...linesRunning('up', ['Thanks'])])).toEqual(
+    [],
+  );
 });
 
 test('lines without boxes are taken as upright', () => {
