@@ -1,3 +1,46 @@
-import type { RouteGroup } from './handle';
+import { redemptionRoutes } from '@loyalty/domain/api/redemption';
+import { rewardRoutes } from '@loyalty/domain/api/reward';
+import { tierRoutes } from '@loyalty/domain/api/tier';
+import { cancelRedemption, getRedemption, redeem } from '../services/redemption';
+import { refundExpiredCodesOf } from '../services/redemption-expiry';
+import { getRewards } from '../services/reward';
+import { editStep, loadSteps } from '../services/reward-step';
+import { editTier, getTierStanding } from '../services/tier';
+import { claimTreat } from '../services/treat';
+import { markCodeUsed, verifyCode } from '../services/verification';
+import { handle, type RouteGroup } from './handle';
 
-export const serveRewards: RouteGroup = () => {};
+export const serveRewards: RouteGroup = (app, ctx) => {
+  // On every route of the server, not only these.
+  app.addHook('preHandler', async ({ caller }) => {
+    if (caller) await refundExpiredCodesOf(ctx, caller.id);
+  });
+
+  handle(app, rewardRoutes.list, ({ caller }) => getRewards(ctx, { memberId: caller.id }));
+  handle(app, rewardRoutes.ladder, async () => ({ steps: await loadSteps(ctx.db.read) }));
+  handle(app, rewardRoutes.editStep, ({ params, body }) =>
+    editStep(ctx, { ...body, stepId: params.id }),
+  );
+
+  handle(app, redemptionRoutes.redeem, ({ caller, body, headers }) =>
+    redeem(ctx, { ...body, memberId: caller.id, idempotencyKey: headers['idempotency-key'] }),
+  );
+  handle(app, redemptionRoutes.claimTreat, ({ caller, params }) =>
+    claimTreat(ctx, { ...params, memberId: caller.id }),
+  );
+  handle(app, redemptionRoutes.get, ({ caller, params }) =>
+    getRedemption(ctx, { memberId: caller.id, redemptionId: params.id }),
+  );
+  handle(app, redemptionRoutes.cancel, ({ caller, params }) =>
+    cancelRedemption(ctx, { memberId: caller.id, redemptionId: params.id }),
+  );
+  handle(app, redemptionRoutes.verify, ({ caller, body }) =>
+    verifyCode(ctx, { ...body, staffId: caller.id }),
+  );
+  handle(app, redemptionRoutes.markUsed, ({ caller, params }) =>
+    markCodeUsed(ctx, { staffId: caller.id, redemptionId: params.id }),
+  );
+
+  handle(app, tierRoutes.list, ({ caller }) => getTierStanding(ctx, { memberId: caller.id }));
+  handle(app, tierRoutes.edit, ({ params, body }) => editTier(ctx, { ...body, ...params }));
+};

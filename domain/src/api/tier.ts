@@ -1,0 +1,71 @@
+import { z } from 'zod';
+import { TIERS } from '../tiers';
+import { day, text } from './fields';
+import { route } from './route';
+
+export const tierRuleSchema = z.object({
+  tier: z.enum(TIERS),
+  minSpend90dCents: z.int(),
+  multiplier: z.number(),
+  rsvpLeadHours: z.int(),
+  bottleDiscountPercent: z.int(),
+  hasBirthdayEntree: z.boolean(),
+  hasFreeGlass: z.boolean(),
+  /** The manager's own lines. */
+  extraPerks: z.array(z.string()),
+  /** Every perk in words, the manager's lines last. */
+  perks: z.array(z.string()),
+});
+export type TierRule = z.infer<typeof tierRuleSchema>;
+
+export const MAX_EXTRA_PERKS = 6;
+
+const wholeNumber = (max: number, message: string) =>
+  z.int(message).min(0, message).max(max, message);
+const MULTIPLIER_RANGE = 'Enter a multiplier from 1 to 5.';
+
+export const tierEditSchema = z.object({
+  minSpend90dCents: wholeNumber(10_000_000, 'Enter an amount up to $100,000.'),
+  multiplier: z
+    .number(MULTIPLIER_RANGE)
+    .min(1, MULTIPLIER_RANGE)
+    .max(5, MULTIPLIER_RANGE)
+    .multipleOf(0.01, 'Use at most two decimals.'),
+  rsvpLeadHours: wholeNumber(720, 'Enter whole hours from 0 to 720.'),
+  bottleDiscountPercent: wholeNumber(100, 'Enter a whole percentage from 0 to 100.'),
+  hasBirthdayEntree: z.boolean(),
+  hasFreeGlass: z.boolean(),
+  extraPerks: z
+    .array(text(80, 'Describe the perk, or remove it.'))
+    .max(MAX_EXTRA_PERKS, `List at most ${MAX_EXTRA_PERKS} other perks.`),
+});
+export type TierEdit = z.infer<typeof tierEditSchema>;
+
+export const tierStandingSchema = z.object({
+  /** Lowest first. */
+  tiers: z.array(tierRuleSchema),
+  tier: z.enum(TIERS),
+  spend90dCents: z.int(),
+  /** What happens if nothing more is spent. Null at the lowest tier. */
+  drop: z.object({ on: day, to: z.enum(TIERS), keepCents: z.int() }).nullable(),
+});
+export type TierStanding = z.infer<typeof tierStandingSchema>;
+
+export const tierRoutes = {
+  list: route({
+    method: 'GET',
+    path: '/tiers',
+    access: 'member',
+    summary: 'The four tiers, and how long yours holds',
+    response: tierStandingSchema,
+  }),
+  edit: route({
+    method: 'PUT',
+    path: '/manage/tiers/:tier',
+    access: 'manager',
+    summary: "Change a tier's threshold, multiplier and perks",
+    params: z.object({ tier: z.enum(TIERS) }),
+    body: tierEditSchema,
+    response: tierRuleSchema,
+  }),
+};
