@@ -1,4 +1,4 @@
-import { pino, type Logger } from 'pino';
+import { destination, pino, type Logger } from 'pino';
 import { systemClock, type Clock } from './clock';
 import { openDatabase } from './database/open';
 import type { Database } from './database/types';
@@ -15,13 +15,18 @@ export interface Context {
 }
 
 export async function openContext(settings: Settings, clock = systemClock): Promise<Context> {
-  const log = pino({
-    level: settings.LOG_LEVEL,
-    // Driver errors carry rows and addresses in their other properties.
-    serializers: {
-      err: ({ message, code, stack }: NodeJS.ErrnoException) => ({ message, code, stack }),
+  // A log that cannot be written, as on a full disk, must not stop the venue.
+  const output = destination({ maxLength: 1024 * 1024 }).on('error', () => {});
+  const log = pino(
+    {
+      level: settings.LOG_LEVEL,
+      // Driver errors carry rows and addresses in their other properties.
+      serializers: {
+        err: ({ message, code, stack }: NodeJS.ErrnoException) => ({ message, code, stack }),
+      },
     },
-  });
+    output,
+  );
   const db = await openDatabase(settings, log);
   return { settings, db, clock, log, time: new VenueTime(settings.VENUE_TIME_ZONE) };
 }

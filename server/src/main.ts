@@ -4,17 +4,28 @@ import { addManagerCommand } from './cli/add-manager';
 import { demoCommand } from './cli/demo';
 import { importChecksCommand } from './cli/import-checks';
 import { serveCommand } from './cli/serve';
+import { UPKEEP_COMMANDS } from './cli/upkeep';
+import { isOutage } from './database/outage';
 import { Refusal, SetupError } from './errors';
 
 program.name('restaurant-loyalty').description('Loyalty for one venue').version(version);
-for (const command of [demoCommand, serveCommand, addManagerCommand, importChecksCommand]) {
+for (const command of [
+  demoCommand,
+  serveCommand,
+  addManagerCommand,
+  importChecksCommand,
+  ...UPKEEP_COMMANDS,
+]) {
   program.addCommand(command);
 }
 
 try {
   await program.parseAsync();
 } catch (error) {
-  if (!(error instanceof SetupError || error instanceof Refusal)) throw error;
+  // A stack helps only with a fault of ours, not with a missing file or a full disk.
+  if (!(error instanceof Error)) throw error;
+  const isOurFault = !(error instanceof SetupError || error instanceof Refusal);
+  if (isOurFault && !('syscall' in error) && !isOutage(error)) throw error;
   console.error(error.message);
   process.exitCode = 1;
 }

@@ -1,4 +1,5 @@
 import type { Logger } from 'pino';
+import { SetupError } from '../errors';
 import type { Settings } from '../settings';
 import type { Database } from './types';
 
@@ -7,7 +8,14 @@ export async function openDatabase(
   { DATABASE_URL, DATA_DIR }: Pick<Settings, 'DATABASE_URL' | 'DATA_DIR'>,
   log: Logger,
 ): Promise<Database> {
-  return DATABASE_URL
-    ? (await import('./postgres')).openPostgres(DATABASE_URL, log)
-    : (await import('./sqlite')).openSqlite(DATA_DIR);
+  try {
+    return DATABASE_URL
+      ? await (await import('./postgres')).openPostgres(DATABASE_URL, log)
+      : await (await import('./sqlite')).openSqlite(DATA_DIR);
+  } catch (error) {
+    if (error instanceof SetupError) throw error;
+    const { message, code } = error as NodeJS.ErrnoException;
+    const where = DATABASE_URL ? 'at DATABASE_URL' : `in DATA_DIR ${DATA_DIR}`;
+    throw new SetupError(`Cannot open the database ${where}: ${message || code}.`);
+  }
 }

@@ -18,6 +18,8 @@ const lostARace = (error: unknown) =>
 export async function openPostgres(url: string, log: Logger): Promise<Database> {
   const pool = new pg.Pool({ connectionString: url, connectionTimeoutMillis: 5000 });
   pool.on('error', (err) => log.warn({ err }, 'An idle database connection was lost'));
+  // The query that was running fails by itself; unheard, the event would end the process.
+  pool.on('connect', (client) => client.on('error', () => {}));
   const read = new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) });
   await migrate(read, 'postgres').catch(async (error: unknown) => {
     await read.destroy();
@@ -37,6 +39,12 @@ export async function openPostgres(url: string, log: Logger): Promise<Database> 
         }
       }
     },
+    snapshot: (work) =>
+      read
+        .transaction()
+        .setIsolationLevel('repeatable read')
+        .setAccessMode('read only')
+        .execute(work),
     close: () => read.destroy(),
   };
 }

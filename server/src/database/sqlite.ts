@@ -1,13 +1,11 @@
 import { mkdirSync, writeFileSync } from 'node:fs';
-import { join } from 'node:path';
 import Sqlite from 'better-sqlite3';
 import { Kysely } from 'kysely';
 import { migrate } from './migrate';
 import { sharedCommitWriter } from './shared-commit';
 import { sqliteDialect } from './sqlite-dialect';
+import { sqliteFile } from './sqlite-file';
 import type { Database, Tables } from './types';
-
-export const sqliteFile = (dataDir: string): string => join(dataDir, 'loyalty.sqlite');
 
 export async function openSqlite(dataDir: string): Promise<Database> {
   const file = sqliteFile(dataDir);
@@ -37,6 +35,12 @@ export async function openSqlite(dataDir: string): Promise<Database> {
     engine: 'sqlite',
     read: new Kysely<Tables>({ dialect: sqliteDialect(reader) }),
     write,
+    async snapshot(work) {
+      const frozen = new Sqlite(file, { readonly: true }).exec('begin');
+      return work(new Kysely<Tables>({ dialect: sqliteDialect(frozen) })).finally(() =>
+        frozen.close(),
+      );
+    },
     async close() {
       await idle();
       reader.close();

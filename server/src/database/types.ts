@@ -22,5 +22,7 @@ export interface Database {
    * stalls every writer, and it has no other effects, since it may be run again.
    */
   write<Result>(work: (tx: Sql) => Promise<Result>): Promise<Result>;
+  /** Reads that all see one moment, and hold up no writer. */
+  snapshot<Result>(work: (sql: Sql) => Promise<Result>): Promise<Result>;
   close(): Promise<void>;
 }

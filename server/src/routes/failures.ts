@@ -1,5 +1,6 @@
 import type { ApiError } from '@loyalty/domain/api/fields';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { isOutage } from '../database/outage';
 import { Refusal } from '../errors';
 
 const FRAMEWORK_MESSAGES: Record<string, string> = {
@@ -17,6 +18,10 @@ function describe(error: FastifyError | Refusal): [status: number, body: ApiErro
   if (status < 500) {
     const message = FRAMEWORK_MESSAGES[error.code] ?? 'The request could not be read.';
     return [status, { code: status === 413 ? 'too_large' : 'bad_request', message }];
+  }
+  if (isOutage(error)) {
+    const message = 'We cannot reach our records just now. Please try again in a moment.';
+    return [503, { code: 'unavailable', message }];
   }
   return [500, { code: 'server_error', message: 'Something went wrong on our side. Try again.' }];
 }

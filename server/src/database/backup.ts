@@ -1,0 +1,100 @@
+// A backup is one SQLite file, whichever engine the venue runs on.
+import { constants, existsSync } from 'node:fs';
+import { chmod, copyFile, mkdir, mkdtemp, open, rename, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { dirname, join } from 'node:path';
+import Sqlite from 'better-sqlite3';
+import { SetupError } from '../errors';
+import { copyDatabase } from './copy';
+import { openSqlite } from './sqlite';
+import { sqliteFile } from './sqlite-file';
+import type { Database } from './types';
+
+async function inScratchFolder<Result>(parent: string, work: (folder: string) => Promise<Result>) {
+  const folder = await mkdtemp(join(parent, '.loyalty-'));
+  return work(folder).finally(() => rm(folder, { recursive: true, force: true }));
+}
+
+async function withSqlite<Result>(dataDir: string, work: (db: Database) => Promise<Result>) {
+  const db = await openSqlite(dataDir);
+  return work(db).finally(db.close);
+}
+
+function withConnection<Result>(file: string, work: (sqlite: Sqlite.Database) => Result): Result {
+  const sqlite = new Sqlite(file, { fileMustExist: true, timeout: 1000 });
+  try {
+    return work(sqlite);
+  } finally {
+    sqlite.close();
+  }
+}
+
+/** The file takes its name only once it is whole and on disk. */
+async function publish(draft: string, file: string): Promise<void> {
+  await chmod(draft, 0o600);
+  const handle = await open(draft, 'r+');
+  await handle.sync().finally(() => handle.close());
+  await rename(draft, file);
+}
+
+export async function backUp(db: Database, { dataDir, file }: { dataDir: string; file: string }) {
+  if (existsSync(file)) throw new SetupError(`${file} already exists. Name a new file.`);
+  await inScratchFolder(dirname(file), async (folder) => {
+    const draft = sqliteFile(folder);
+    if (db.engine === 'postgres') await withSqlite(folder, (copy) => copyDatabase(db, copy));
+    // SQLite's own backup call starts over at each write, so it never ends under load.
+    else withConnection(sqliteFile(dataDir), (live) => live.prepare('vacuum into ?').run(draft));
+    await publish(draft, file);
+  });
+}
+
+function isWholeVenue(file: string): boolean {
+  try {
+    return withConnection(file, (sqlite) => {
+      sqlite.prepare('select 1 from "ledger", "kysely_migration"');
+      return sqlite.pragma('quick_check', { simple: true }) === 'ok';
+    });
+  } catch {
+    return false;
+  }
+}
+
+/** Works on a copy, brought up to this release, so the backup itself is never changed. */
+function withBackup(file: string, parent: string, work: (folder: string) => Promise<unknown>) {
+  return inScratchFolder(parent, async (folder) => {
+    await copyFile(file, sqliteFile(folder), constants.COPYFILE_FICLONE);
+    await chmod(sqliteFile(folder), 0o600);
+    if (!isWholeVenue(sqliteFile(folder))) {
+      throw new SetupError(`${file} is not a whole backup of a venue.`);
+    }
+    await work(folder);
+  });
+}
+
+export async function restoreToSqlite({ dataDir, file }: { dataDir: string; file: string }) {
+  const target = sqliteFile(dataDir);
+  if (existsSync(target) || existsSync(`${target}-wal`)) {
+    throw new SetupError(
+      `DATA_DIR ${dataDir} already holds a venue. Restore into an empty folder.`,
+    );
+  }
+  await mkdir(dataDir, { recursive: true, mode: 0o700 });
+  await withBackup(file, dataDir, async (folder) => {
+    await (await openSqlite(folder)).close();
+    await publish(sqliteFile(folder), target);
+  });
+}
+
+export const restoreToPostgres = (to: Database, { file }: { file: string }) =>
+  withBackup(file, tmpdir(), (folder) => withSqlite(folder, (from) => copyDatabase(from, to)));
+
+export async function moveToPostgres(to: Database, { dataDir }: { dataDir: string }) {
+  try {
+    // Leaving WAL mode works only for the sole user of the file.
+    withConnection(sqliteFile(dataDir), (sqlite) => sqlite.pragma('journal_mode = DELETE'));
+  } catch (error) {
+    if (!(error instanceof Sqlite.SqliteError && error.code === 'SQLITE_BUSY')) throw error;
+    throw new SetupError('Stop the server first: what it writes from now on would not be moved.');
+  }
+  return withSqlite(dataDir, (from) => copyDatabase(from, to));
+}

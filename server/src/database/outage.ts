@@ -1,0 +1,11 @@
+const SQLITE = /^SQLITE_(FULL|IOERR|BUSY|CANTOPEN|READONLY)/;
+// Lost connections, exhausted resources, a shutdown, and a transaction that kept losing races.
+const POSTGRES = /^(08|53|57P|58|40)\w{2,3}$/;
+const NETWORK = /^E(CONN\w+|PIPE|TIMEDOUT|HOSTUNREACH|NOTFOUND|AI_AGAIN)$/;
+// The pg driver gives these no code.
+const DROPPED =
+  /^(Connection terminated|timeout exceeded when trying to connect|Query read timeout)|not queryable$/;
+
+/** Whether the database cannot be used just now, as opposed to a fault of ours. */
+export const isOutage = ({ code = '', message }: { code?: string; message: string }): boolean =>
+  [SQLITE, POSTGRES, NETWORK].some((pattern) => pattern.test(code)) || DROPPED.test(message);

@@ -1,0 +1,3 @@
+import { join } from 'node:path';
+
+export const sqliteFile = (dataDir: string): string => join(dataDir, 'loyalty.sqlite');
