@@ -58,8 +58,10 @@ export const venue: Statements = ({ key, clustered }) => [
     "guests" integer not null,
     "notes" text not null,
     "status" text not null,
+    "decidedBy" ${key} references "members",
     "createdAt" bigint not null
   ) ${clustered}`,
   `create index "parties_by_member" on "parties" ("memberId", "id")`,
   `create index "parties_by_date" on "parties" ("date")`,
+  `create index "parties_by_status" on "parties" ("status", "date")`,
 ];

@@ -1,4 +1,7 @@
+import type { BookingStatus } from '@loyalty/domain/bays';
 import type { Day } from '@loyalty/domain/calendar';
+import type { EventType } from '@loyalty/domain/events';
+import type { PartyStatus } from '@loyalty/domain/parties';
 import type { Generated, Selectable } from 'kysely';
 import type { Flag } from './flag';
 
@@ -11,7 +14,7 @@ export interface VenueTables {
   events: {
     id: string;
     title: string;
-    type: 'music' | 'tasting' | 'signature';
+    type: EventType;
     startsAt: number;
     endsAt: number;
     capacity: number | null;
@@ -37,7 +40,7 @@ export interface VenueTables {
     startsAt: number;
     durationMin: number;
     priceCents: number;
-    status: 'booked' | 'cancelled' | 'honored' | 'no_show';
+    status: BookingStatus;
     cancelledByVenue: Generated<Flag>;
     createdAt: number;
   };
@@ -49,7 +52,9 @@ export interface VenueTables {
     startTime: string;
     guests: number;
     notes: string;
-    status: 'requested' | 'confirmed' | 'honored' | 'declined';
+    status: PartyStatus;
+    /** The staff member who last changed the status. */
+    decidedBy: string | null;
     createdAt: number;
   };
 }

@@ -1,0 +1,55 @@
+import { z } from 'zod';
+import { MAX_GUESTS, MIN_GUESTS, PARTY_STATUSES } from '../parties';
+import { optionalText, pageOf, pageQuery } from './fields';
+import { route } from './route';
+import { chosenDay, timeOfDay } from './wall-clock';
+
+export const partySchema = z.object({
+  id: z.string(),
+  memberId: z.string(),
+  /** With `startTime`, the venue's wall clock. */
+  date: z.string(),
+  startTime: z.string(),
+  guests: z.int(),
+  notes: z.string(),
+  status: z.enum(PARTY_STATUSES),
+});
+export type PartyRequest = z.infer<typeof partySchema>;
+
+export const staffPartySchema = partySchema.extend({
+  memberName: z.string(),
+  isOutsideHours: z.boolean(),
+  /** What the caller may make of it. */
+  nextStatuses: z.array(z.enum(PARTY_STATUSES)),
+});
+export type StaffParty = z.infer<typeof staffPartySchema>;
+
+export const partyFormSchema = z.object({
+  date: chosenDay,
+  startTime: timeOfDay,
+  guests: z
+    .int('Enter the number of guests.')
+    .min(MIN_GUESTS, `A private party has at least ${MIN_GUESTS} guests.`)
+    .max(MAX_GUESTS, `For more than ${MAX_GUESTS} guests, talk to the venue.`),
+  notes: optionalText(500).default(''),
+});
+export type PartyForm = z.output<typeof partyFormSchema>;
+
+export const partyRoutes = {
+  request: route({
+    method: 'POST',
+    path: '/parties',
+    access: 'member',
+    summary: 'Ask for a private party',
+    body: partyFormSchema,
+    response: partySchema,
+  }),
+  list: route({
+    method: 'GET',
+    path: '/parties',
+    access: 'member',
+    summary: 'Your party requests, newest first',
+    query: pageQuery,
+    response: pageOf(partySchema),
+  }),
+};

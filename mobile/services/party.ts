@@ -1,0 +1,11 @@
+import { partyRoutes } from '@loyalty/domain/api/party';
+import { api, mutation, pagedQuery } from './api';
+
+export const partyApi = api.enhanceEndpoints({ addTagTypes: ['Party'] }).injectEndpoints({
+  endpoints: (build) => ({
+    parties: pagedQuery(build, partyRoutes.list, { providesTags: ['Party'], keepOffline: true }),
+    requestParty: mutation(build, partyRoutes.request, { invalidatesTags: ['Party'] }),
+  }),
+});
+
+export const { usePartiesInfiniteQuery, useRequestPartyMutation } = partyApi;
