@@ -37,7 +37,7 @@ interface StoreAccess {
   getState: () => unknown;
 }
 
-export const bearer = (token: string | null): Record<string, string> =>
+const bearer = (token: string | null): Record<string, string> =>
   token ? { Authorization: `Bearer ${token}` } : {};
 
 /** Every request goes through here. One that cannot go now fails now: nothing is queued. */
