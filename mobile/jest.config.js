@@ -1,7 +1,8 @@
 const { readdirSync } = require('node:fs');
+const path = require('node:path');
 
 // A file in this folder replaces one native module for every test.
-const fakes = readdirSync(`${__dirname}/test/support/fakes`).map(
+const fakes = readdirSync(path.join(module.path, 'test/support/fakes')).map(
   (file) => `<rootDir>/test/support/fakes/${file}`,
 );
 
