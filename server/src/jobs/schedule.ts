@@ -4,6 +4,7 @@ import { retryPendingClaims } from '../services/claim-lookup';
 import { forgetOldAttempts } from '../services/rate-limit';
 import { forgetExpiredSessions } from '../services/session';
 import { recomputeTiers } from '../services/standing';
+import { DESK_JOBS } from './desk';
 import type { Job } from './job';
 import { PHOTO_JOBS } from './photo';
 import { REWARD_JOBS } from './rewards';
@@ -13,6 +14,7 @@ const JOBS: Job[] = [
   { run: retryPendingClaims, everySeconds: 10 },
   ...REWARD_JOBS,
   ...PHOTO_JOBS,
+  ...DESK_JOBS,
   { run: forgetOldAttempts, everySeconds: 600 },
   { run: forgetExpiredSessions, everySeconds: 3600 },
 ];

@@ -1,3 +1,54 @@
-import type { RouteGroup } from './handle';
+import { deskRoutes } from '@loyalty/domain/api/desk';
+import { listActions } from '../services/desk/actions';
+import { adjustBalance } from '../services/desk/adjusting';
+import { getCase, listReviews } from '../services/desk/cases';
+import { findChecks, getCheck } from '../services/desk/checks';
+import { decideClaim } from '../services/desk/deciding';
+import { exportLedger } from '../services/desk/ledger-export';
+import { findMembers, getDeskMember, listMemberClaims } from '../services/desk/members';
+import { moveCheck } from '../services/desk/moving';
+import { getOverview } from '../services/desk/overview';
+import { listLedger } from '../services/ledger';
+import { handle, type RouteGroup } from './handle';
 
-export const serveDesk: RouteGroup = () => {};
+const onClaim = ({ caller, params }: Record<'caller' | 'params', { id: string }>) => ({
+  actorId: caller.id,
+  claimId: params.id,
+});
+
+export const serveDesk: RouteGroup = (app, ctx) => {
+  handle(app, deskRoutes.overview, () => getOverview(ctx));
+  handle(app, deskRoutes.actions, ({ query }) => listActions(ctx, query));
+
+  handle(app, deskRoutes.reviews, ({ query }) => listReviews(ctx, query));
+  handle(app, deskRoutes.claim, (call) => getCase(ctx, onClaim(call)));
+  handle(app, deskRoutes.decide, (call) => decideClaim(ctx, { ...call.body, ...onClaim(call) }));
+  handle(app, deskRoutes.move, (call) => moveCheck(ctx, { ...call.body, ...onClaim(call) }));
+
+  handle(app, deskRoutes.members, ({ query }) => findMembers(ctx, query));
+  handle(app, deskRoutes.member, ({ params }) => getDeskMember(ctx, { memberId: params.id }));
+  handle(app, deskRoutes.memberLedger, ({ params, query }) =>
+    listLedger(ctx, { ...query, memberId: params.id }),
+  );
+  handle(app, deskRoutes.memberClaims, ({ params, query }) =>
+    listMemberClaims(ctx, { ...query, memberId: params.id }),
+  );
+  handle(app, deskRoutes.adjust, ({ caller, params, headers, body }) =>
+    adjustBalance(ctx, {
+      ...body,
+      actorId: caller.id,
+      memberId: params.id,
+      idempotencyKey: headers['idempotency-key'],
+    }),
+  );
+
+  handle(app, deskRoutes.checks, ({ query }) => findChecks(ctx, query));
+  handle(app, deskRoutes.check, ({ params }) => getCheck(ctx, { checkId: params.id }));
+
+  handle(app, deskRoutes.exportLedger, async ({ reply }) => {
+    const fileName = `ledger-${ctx.time.day(ctx.clock.now())}.csv`;
+    reply.type('text/csv; charset=utf-8');
+    reply.header('content-disposition', `attachment; filename="${fileName}"`);
+    return exportLedger(ctx);
+  });
+};

@@ -12,6 +12,7 @@ export interface NewManagerAction {
   points?: number;
   /** Kept here, not in the ledger, so that it can be erased with the member. */
   note?: string;
+  idempotencyKey?: string;
 }
 
 /** Records who did what to a member, in the transaction that does it. Returns the record's id. */

@@ -1,3 +1,4 @@
+import { LAST_NAME } from '../last-name';
 import type { Statements } from './ddl';
 
 export const members: Statements = ({ key, clustered, appendOnly }) => [
@@ -37,6 +38,8 @@ export const members: Statements = ({ key, clustered, appendOnly }) => [
     "deletedAt" bigint
   ) ${clustered}`,
   `create index "members_by_name" on "members" ("searchName")`,
+  `create index "members_by_last_name" on "members" ((${LAST_NAME}))`,
+  `create index "members_deleted" on "members" ("deletedAt", "balance") where "deletedAt" is not null`,
   `create index "members_on_staff" on "members" ("role") where "role" <> 'member'`,
 
   `create table "sessions" (
@@ -83,7 +86,10 @@ export const members: Statements = ({ key, clustered, appendOnly }) => [
     "refId" ${key},
     "points" integer,
     "note" text,
+    "idempotencyKey" ${key},
     "createdAt" bigint not null
   ) ${clustered}`,
   `create index "managerActions_by_member" on "managerActions" ("memberId", "id")`,
+  `create unique index "one_action_per_request" on "managerActions" ("actorId", "idempotencyKey")
+    where "idempotencyKey" is not null`,
 ];

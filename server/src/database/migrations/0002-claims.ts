@@ -75,6 +75,10 @@ export const claims: Statements = ({ key, bytes, clustered }) => [
     where "waitsUntil" is not null`,
   `create index "claims_to_retry" on "claims" ("nextRetryAt") where "nextRetryAt" is not null`,
   `create index "claims_to_review" on "claims" ("checkId", "review") where "review" is not null`,
+  `create index "claims_review_list" on "claims" ("id") where "review" is not null`,
+  `create index "claims_unpaid_by_check" on "claims" ("checkId", "id") where "status" <> 'credited'`,
+  `create index "claims_unpaid_by_day" on "claims" ("createdDay", "status")
+    where "status" <> 'credited'`,
 
   `create table "misses" (
     "id" ${key} primary key,

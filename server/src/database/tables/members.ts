@@ -74,6 +74,7 @@ export interface MemberTables {
     refId: string | null;
     points: number | null;
     note: string | null;
+    idempotencyKey: string | null;
     createdAt: number;
   };
 }

@@ -1,0 +1,79 @@
+// Members, claims and checks as a manager sees them.
+import type { DeskCheck, DeskClaim, DeskMember } from '@loyalty/domain/api/desk';
+import type { Context } from '../../context';
+import type { ClaimRow } from '../../database/tables/claims';
+import type { MemberRow } from '../../database/tables/members';
+import type { Sql } from '../../database/types';
+import { notFound } from '../../errors';
+import { checksWithClaimant, type ClaimedCheck } from '../claim-facts';
+import { presentClaim } from '../claim-store';
+
+export const selectMembers = (sql: Sql) =>
+  sql.selectFrom('members').select(['id', 'name', 'email', 'role', 'tier', 'balance', 'deletedAt']);
+
+export const presentMember = ({
+  deletedAt,
+  ...member
+}: Omit<DeskMember, 'isDeleted'> & Pick<MemberRow, 'deletedAt'>): DeskMember => ({
+  ...member,
+  name: deletedAt === null ? member.name : 'Deleted member',
+  isDeleted: deletedAt !== null,
+});
+
+/** Reads these members in one query, and returns the way to look each up. */
+export async function loadMembers(sql: Sql, ids: string[]): Promise<(id: string) => DeskMember> {
+  const rows = ids.length > 0 ? await selectMembers(sql).where('id', 'in', ids).execute() : [];
+  const byId = new Map(rows.map((row) => [row.id, presentMember(row)]));
+  return (id) => {
+    const member = byId.get(id);
+    if (!member) throw notFound('member');
+    return member;
+  };
+}
+
+export const loadMember = async (sql: Sql, id: string) => (await loadMembers(sql, [id]))(id);
+
+export async function loadCheck(sql: Sql, id: string): Promise<ClaimedCheck> {
+  const check = await checksWithClaimant(sql).where('checks.id', '=', id).executeTakeFirst();
+  if (!check) throw notFound('check');
+  return check;
+}
+
+export const pointsHeldBy = (claim: ClaimRow): number =>
+  claim.reversedAt === null ? (claim.points ?? 0) : 0;
+
+export async function presentClaims(ctx: Context, claims: ClaimRow[]): Promise<DeskClaim[]> {
+  const memberIds = claims.map((claim) => claim.memberId);
+  const memberOf = await loadMembers(ctx.db.read, memberIds);
+  return claims.map((claim) => ({
+    ...presentClaim(ctx, claim),
+    member: memberOf(claim.memberId),
+    review: claim.review,
+    checkId: claim.checkId,
+    points: pointsHeldBy(claim),
+  }));
+}
+
+export async function presentChecks(ctx: Context, checks: ClaimedCheck[]): Promise<DeskCheck[]> {
+  const memberIds = checks.flatMap((check) => check.claimedBy ?? []);
+  const memberOf = await loadMembers(ctx.db.read, memberIds);
+  const localOrNull = (at: number | null) => (at === null ? null : ctx.time.local(at));
+  return checks.map((check) => ({
+    id: check.id,
+    number: check.number,
+    status: check.status,
+    businessDay: check.businessDay,
+    openedAtLocal: ctx.time.local(check.openedAt),
+    closedAtLocal: localOrNull(check.closedAt),
+    totalCents: check.totalCents,
+    subtotalCents: check.subtotalCents,
+    tipCents: check.tipCents,
+    refundedCents: check.refundedCents,
+    source: check.source,
+    exposedAtLocal: localOrNull(check.exposedAt),
+    claimedBy: check.claimedBy ? memberOf(check.claimedBy) : null,
+  }));
+}
+
+/** For a page whose rows are presented together, after it has been read. */
+export const asRead = <Row>(row: Row): Row => row;
