@@ -21,6 +21,7 @@ import { route } from './route';
 
 export const OVERVIEW_DAYS = 30;
 export const MAX_ADJUSTMENT = 100_000;
+export const MAX_SEARCH = 254;
 const MAX_NOTE = 300;
 const GIVE_A_REASON = 'Give a reason. It is kept with your name.';
 const POINTS_RANGE = `Enter a whole number from 1 to ${formatCount(MAX_ADJUSTMENT)}.`;
@@ -181,7 +182,7 @@ export const deskRoutes = {
     ...reading,
     path: '/manage/members',
     summary: 'Members, newest first, or by the start of a name, last name or e-mail, or by code',
-    query: pageQuery.extend({ search: optionalText(254).optional() }),
+    query: pageQuery.extend({ search: optionalText(MAX_SEARCH).optional() }),
     response: pageOf(deskMemberSchema),
   }),
   member: route({
@@ -216,7 +217,7 @@ export const deskRoutes = {
     ...reading,
     path: '/manage/checks',
     summary: 'The latest checks to arrive, or those with a number, latest day first',
-    query: pageQuery.extend({ number: optionalText(40).optional() }),
+    query: pageQuery.extend({ number: optionalText(MAX_SEARCH).optional() }),
     response: pageOf(deskCheckSchema),
   }),
   check: route({

@@ -1,5 +1,38 @@
+import type { DeskClaim, ManagerAction } from '@loyalty/domain/api/desk';
+import { useState } from 'react';
+import { ActionRow } from '@/components/desk/ActionRow';
+import { DeskClaimRow } from '@/components/desk/DeskClaimRow';
+import { PagedList } from '@/components/layout/PagedList';
 import { Screen } from '@/components/layout/Screen';
+import { Chips } from '@/components/ui/chips';
+import { POLLING, useManagerActionsInfiniteQuery, useReviewsInfiniteQuery } from '@/services/desk';
 
-export default function ClaimsDeskScreen() {
-  return <Screen title="Claims" />;
+const LISTS = [
+  { value: 'reviews', label: 'To decide' },
+  { value: 'actions', label: 'Done' },
+] as const;
+
+const EMPTY = {
+  reviews: 'Nothing needs a decision. Possible guesses, disputes and refunds will show here.',
+  actions: 'What managers decide will show here, with who did it and why.',
+};
+
+export default function ClaimsScreen() {
+  const [list, setList] = useState<keyof typeof EMPTY>('reviews');
+  const queries = {
+    reviews: useReviewsInfiniteQuery(undefined, { ...POLLING, skip: list !== 'reviews' }),
+    actions: useManagerActionsInfiniteQuery(undefined, { skip: list !== 'actions' }),
+  };
+  return (
+    <Screen title="Claims" scroll={false}>
+      <PagedList<DeskClaim | ManagerAction>
+        query={queries[list]}
+        header={<Chips label="List" options={LISTS} value={list} onChange={setList} />}
+        empty={EMPTY[list]}
+        renderItem={(item) =>
+          'action' in item ? <ActionRow action={item} /> : <DeskClaimRow claim={item} />
+        }
+      />
+    </Screen>
+  );
 }

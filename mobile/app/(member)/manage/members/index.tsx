@@ -1,5 +1,29 @@
+import { useState } from 'react';
+import { MemberRow, MemberSearchBox } from '@/components/desk/MemberRow';
+import { PagedList } from '@/components/layout/PagedList';
 import { Screen } from '@/components/layout/Screen';
+import { EmptyLine } from '@/components/shared/QueryState';
+import { useDeskMembersInfiniteQuery } from '@/services/desk';
+
+const limit = 30;
 
 export default function MembersScreen() {
-  return <Screen title="Members" />;
+  const [search, setSearch] = useState('');
+  const members = useDeskMembersInfiniteQuery({ query: { search, limit } });
+  const isCutShort = !!search && members.currentData?.pages[0]?.items.length === limit;
+  return (
+    <Screen title="Members" scroll={false}>
+      <PagedList
+        query={members}
+        header={
+          <>
+            <MemberSearchBox onSearch={setSearch} />
+            {isCutShort && <EmptyLine>{`The first ${limit} matches. Type more to narrow them.`}</EmptyLine>}
+          </>
+        }
+        empty="Nobody matches. Try the start of a first name, last name or e-mail address."
+        renderItem={(member) => <MemberRow member={member} />}
+      />
+    </Screen>
+  );
 }

@@ -1,5 +1,56 @@
+import { OVERVIEW_DAYS, type Overview } from '@loyalty/domain/api/desk';
+import { formatCents } from '@loyalty/domain/money';
+import { router } from 'expo-router';
+import { ClaimsChart } from '@/components/desk/ClaimsChart';
+import { LedgerExport } from '@/components/desk/LedgerExport';
+import { MemberRow } from '@/components/desk/MemberRow';
+import { VenueTotals } from '@/components/desk/VenueTotals';
+import { countOf } from '@/components/desk/wording';
+import { CardRow } from '@/components/layout/CardRow';
 import { Screen } from '@/components/layout/Screen';
+import { SectionTitle } from '@/components/layout/SectionTitle';
+import { EmptyLine, QueryState } from '@/components/shared/QueryState';
+import { POLLING, useOverviewQuery } from '@/services/desk';
+
+function Figures({ members, points, toReview, days, heaviestClaimers }: Overview) {
+  return (
+    <>
+      {toReview > 0 && (
+        <CardRow
+          icon="fact-check"
+          tone="warning"
+          title={`${countOf(toReview, 'claim needs', 'claims need')} a decision`}
+          onPress={() => router.push('/manage/claims')}
+        />
+      )}
+      <VenueTotals members={members} points={points} />
+
+      <SectionTitle title={`Claims in ${OVERVIEW_DAYS} days`} />
+      <ClaimsChart days={days} />
+
+      <SectionTitle title="Heaviest claimers" />
+      {heaviestClaimers.length === 0 && (
+        <EmptyLine>{`No receipt has been credited in ${OVERVIEW_DAYS} days.`}</EmptyLine>
+      )}
+      {heaviestClaimers.map(({ member, receipts, spendCents }) => (
+        <MemberRow
+          key={member.id}
+          member={member}
+          subtitle={`${countOf(receipts, 'receipt')} · ${formatCents(spendCents)}`}
+        />
+      ))}
+
+      <SectionTitle title="Ledger" />
+      <LedgerExport />
+    </>
+  );
+}
 
 export default function OverviewScreen() {
-  return <Screen title="Overview" />;
+  const overview = useOverviewQuery(undefined, POLLING);
+  return (
+    <Screen title="Overview">
+      <QueryState query={overview}>{(figures) => <Figures {...figures} />}</QueryState>
+    </Screen>
+  );
 }

@@ -1,0 +1,81 @@
+import type { ClaimCase } from '@loyalty/domain/api/desk';
+import { formatDayAndTime } from '@loyalty/domain/calendar';
+import { formatCents } from '@loyalty/domain/money';
+import { useLocalSearchParams } from 'expo-router';
+import { View } from 'react-native';
+import { checkTitle } from '@/components/claim/claim-status';
+import { ActionRow } from '@/components/desk/ActionRow';
+import { CaseSummary } from '@/components/desk/CaseSummary';
+import { DeskClaimRow } from '@/components/desk/DeskClaimRow';
+import { Evidence } from '@/components/desk/Evidence';
+import { MemberRow } from '@/components/desk/MemberRow';
+import { useCaseActions } from '@/components/desk/useCaseActions';
+import { missesText } from '@/components/desk/wording';
+import { Screen } from '@/components/layout/Screen';
+import { SectionTitle } from '@/components/layout/SectionTitle';
+import { Notice } from '@/components/shared/Notice';
+import { QueryState } from '@/components/shared/QueryState';
+import { Button, type ButtonProps } from '@/components/ui/button';
+import { useClaimCaseQuery } from '@/services/desk';
+
+function ButtonRow({ buttons }: { buttons: ButtonProps[] }) {
+  return (
+    <View className="flex-row flex-wrap gap-3">
+      {buttons.map((button) => (
+        <Button key={button.label} className="max-w-full grow" {...button} />
+      ))}
+    </View>
+  );
+}
+
+function CaseDetails({ claimCase }: { claimCase: ClaimCase }) {
+  const { claim, check, otherClaims, recentMisses, actions, isOwn } = claimCase;
+  const entered = `Entered ${formatCents(claim.enteredTotalCents)}`;
+  return (
+    <>
+      <CaseSummary claimCase={claimCase} />
+      {isOwn && <Notice message="This claim involves you, so only another manager can act on it." />}
+      <Evidence claim={claim} check={check} />
+
+      <SectionTitle title="Claimed by" />
+      <MemberRow
+        member={claim.member}
+        subtitle={recentMisses > 0 ? `${entered}\n${missesText(recentMisses)}` : entered}
+      />
+
+      {otherClaims.length > 0 && <SectionTitle title="Other claims on this check" />}
+      {otherClaims.map((other) => (
+        <DeskClaimRow key={other.id} claim={other} within="check" />
+      ))}
+
+      {actions.length > 0 && <SectionTitle title="Decisions" />}
+      {actions.map((action) => (
+        <ActionRow key={action.id} action={action} within="claim" />
+      ))}
+    </>
+  );
+}
+
+export default function ClaimCaseScreen() {
+  const { claimId } = useLocalSearchParams<{ claimId: string }>();
+  const query = useClaimCaseQuery({ params: { id: claimId } });
+  const { answers, others, dialog } = useCaseActions(query.currentData);
+  const claim = query.currentData?.claim;
+
+  return (
+    <Screen
+      title={claim ? checkTitle(claim.checkNumber) : 'Claim'}
+      subtitle={claim && `Claimed ${formatDayAndTime(claim.createdAtLocal)}`}
+      footer={answers.length > 0 && <ButtonRow buttons={answers} />}
+    >
+      <QueryState query={query}>{(claimCase) => <CaseDetails claimCase={claimCase} />}</QueryState>
+      {others.length > 0 && (
+        <>
+          <SectionTitle title="Wrongly credited?" />
+          <ButtonRow buttons={others} />
+        </>
+      )}
+      {dialog}
+    </Screen>
+  );
+}

@@ -1,0 +1,45 @@
+import type { ManagerAction } from '@loyalty/domain/api/desk';
+import { formatDayAndTime } from '@loyalty/domain/calendar';
+import type { ManagerActionKind } from '@loyalty/domain/manager-actions';
+import { CardRow } from '@/components/layout/CardRow';
+import { PointsPill } from '@/components/shared/PointsPill';
+import { Text } from '@/components/ui/text';
+import { openCase } from './DeskClaimRow';
+import { openMember } from './MemberRow';
+
+const TITLES: Record<ManagerActionKind, string> = {
+  claim_approved: 'Claim approved',
+  claim_rejected: 'Claim rejected',
+  claim_reversed: 'Points reversed',
+  points_kept: 'Points kept after a refund',
+  check_moved_away: 'Check moved away',
+  check_moved_here: 'Check moved to its owner',
+  balance_adjusted: 'Balance adjusted',
+  role_changed: 'Role changed',
+  birthday_changed: 'Birthday changed',
+  reset_code_issued: 'Reset code issued',
+};
+
+interface ActionRowProps {
+  action: ManagerAction;
+  /** The page that it is on, which it then neither names nor opens. */
+  within?: 'member' | 'claim';
+}
+
+export function ActionRow({ action, within }: ActionRowProps) {
+  const { actor, member, claimId, points, note } = action;
+  const open = claimId ? () => openCase(claimId) : () => openMember(member.id);
+  return (
+    <CardRow
+      title={TITLES[action.action]}
+      subtitle={within ? null : member.name}
+      trailing={points !== null && <PointsPill points={points} />}
+      onPress={!within || (within === 'member' && claimId) ? open : undefined}
+    >
+      {!!note && <Text size="sm">{note}</Text>}
+      <Text size="sm" tone="muted">
+        {`By ${actor.name} · ${formatDayAndTime(action.createdAtLocal)}`}
+      </Text>
+    </CardRow>
+  );
+}

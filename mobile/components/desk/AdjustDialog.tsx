@@ -1,0 +1,40 @@
+import { adjustmentSchema } from '@loyalty/domain/api/desk';
+import type { Member } from '@loyalty/domain/api/member';
+import { ChoiceField, NumberField } from '@/components/shared/fields';
+import { FormDialog } from '@/components/shared/FormDialog';
+import { Text } from '@/components/ui/text';
+import { useIdempotencyKey } from '@/hooks/useIdempotencyKey';
+import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { useAdjustBalanceMutation } from '@/services/desk';
+import { ReasonField } from './ReasonField';
+import { countOf } from './wording';
+
+const DIRECTIONS = [
+  { value: 'add', label: 'Add' },
+  { value: 'remove', label: 'Remove' },
+];
+
+export function AdjustDialog({ member, onClose }: { member: Member; onClose: () => void }) {
+  const [adjust] = useAdjustBalanceMutation();
+  const { headersFor } = useIdempotencyKey();
+  const form = useSchemaForm(adjustmentSchema, { direction: 'add', points: NaN, note: '' });
+
+  return (
+    <FormDialog
+      title="Adjust the balance"
+      form={form}
+      submitLabel="Adjust"
+      onSubmit={(body) => {
+        // Rewording the reason after a lost answer is still the same adjustment.
+        const headers = headersFor([body.direction, body.points]);
+        return adjust({ params: { id: member.id }, headers, body }).unwrap();
+      }}
+      onClose={onClose}
+    >
+      <Text>{`${member.name} has ${countOf(member.balance, 'point')}.`}</Text>
+      <ChoiceField control={form.control} name="direction" label="Change" options={DIRECTIONS} />
+      <NumberField control={form.control} name="points" label="Points" />
+      <ReasonField control={form.control} />
+    </FormDialog>
+  );
+}

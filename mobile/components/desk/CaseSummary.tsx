@@ -1,0 +1,43 @@
+import type { ClaimCase } from '@loyalty/domain/api/desk';
+import { formatDayAndTime } from '@loyalty/domain/calendar';
+import { formatCents } from '@loyalty/domain/money';
+import { statusLookOf } from '@/components/claim/claim-status';
+import { Notice } from '@/components/shared/Notice';
+import { countOf, missesText } from './wording';
+
+function whyReviewed({ claim, check, recentMisses }: ClaimCase) {
+  if (!check || !claim.review) return undefined;
+  const { name } = claim.member;
+  if (claim.review === 'held') {
+    const cause = check.exposedAtLocal
+      ? `A wrong total revealed the right one on ${formatDayAndTime(check.exposedAtLocal)}.`
+      : `${name} has entered ${missesText(recentMisses)}.`;
+    const advice = check.status === 'open' ? 'The check has been reopened.' : 'Look for a receipt.';
+    return { title: 'Held as a possible guess', message: `${cause} ${advice}` };
+  }
+  if (claim.review === 'disputed') {
+    const holder = check.claimedBy?.name ?? 'Another member';
+    const message = `${name} says that this receipt is theirs. ${holder} has its points.`;
+    return { title: 'Disputed', message };
+  }
+  const earned = `${name} has ${countOf(claim.points, 'point')} from it.`;
+  return check.status === 'voided'
+    ? { title: 'Voided after its credit', message: `The register voided this check. ${earned}` }
+    : {
+        title: 'Refunded after its credit',
+        message: `The venue kept ${formatCents(Math.max(0, check.totalCents - check.refundedCents))} of this check. ${earned}`,
+      };
+}
+
+/** Why a claim needs a person, or else how it ended. */
+export function CaseSummary({ claimCase }: { claimCase: ClaimCase }) {
+  const review = whyReviewed(claimCase);
+  if (review) return <Notice tone="warning" {...review} />;
+
+  const { claim } = claimCase;
+  const title = statusLookOf(claim).label;
+  if (claim.isReversed) return <Notice title={title} message="Its points were taken back." />;
+  if (claim.reason) return <Notice title={title} message={`The member sees: ${claim.reason}`} />;
+  const message = `${claim.member.name} has ${countOf(claim.points, 'point')} from it.`;
+  return <Notice tone="success" title={title} message={message} />;
+}

@@ -1,0 +1,46 @@
+import { deskRoutes } from '@loyalty/domain/api/desk';
+import { useState } from 'react';
+import { CardRow } from '@/components/layout/CardRow';
+import { FailureNotice } from '@/components/shared/Notice';
+import { Button } from '@/components/ui/button';
+import { useVenueClock } from '@/hooks/useClock';
+import { useAppDispatch } from '@/hooks/useStore';
+import { downloadFile } from '@/services/download';
+
+export function LedgerExport() {
+  const dispatch = useAppDispatch();
+  const clock = useVenueClock();
+  const [state, setState] = useState<{ isBusy?: boolean; error?: unknown }>({});
+
+  function download() {
+    setState({ isBusy: true });
+    downloadFile(dispatch, {
+      path: deskRoutes.exportLedger.path,
+      fileName: clock ? `ledger-${clock.today}.csv` : 'ledger.csv',
+      mediaType: 'text/csv',
+    }).then(
+      () => setState({}),
+      (error) => setState({ error }),
+    );
+  }
+
+  return (
+    <>
+      <CardRow
+        title="Every entry, as CSV"
+        subtitle="It opens in any spreadsheet"
+        trailing={
+          <Button
+            label="Export"
+            size="sm"
+            variant="outline"
+            needsNetwork
+            isLoading={state.isBusy}
+            onPress={download}
+          />
+        }
+      />
+      <FailureNotice error={state.error} />
+    </>
+  );
+}

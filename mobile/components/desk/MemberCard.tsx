@@ -1,0 +1,63 @@
+import type { deskRoutes } from '@loyalty/domain/api/desk';
+import type { RouteOutput } from '@loyalty/domain/api/route';
+import { formatDayWithYear, MONTH_NAMES } from '@loyalty/domain/calendar';
+import { formatCents } from '@loyalty/domain/money';
+import { SPEND_WINDOW_DAYS } from '@loyalty/domain/tiers';
+import { GUESSING } from '@loyalty/domain/verdict';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { TierBadge } from '@/components/member/TierBadge';
+import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { Text } from '@/components/ui/text';
+import { useMeQuery } from '@/services/member';
+import { AdjustDialog } from './AdjustDialog';
+import { Fact } from './Fact';
+import { StaffMark } from './MemberRow';
+import { countOf } from './wording';
+
+export function MemberCard({ member }: { member: RouteOutput<typeof deskRoutes.member> }) {
+  const [isAdjusting, setIsAdjusting] = useState(false);
+  const isSelf = useMeQuery().data?.id === member.id;
+  const { email, birthday, recentMisses, isDeleted } = member;
+
+  return (
+    <Card>
+      <Text size="2xl" className="font-bold">
+        {countOf(member.balance, 'point')}
+      </Text>
+      <View className="flex-row flex-wrap gap-2">
+        <TierBadge tier={member.tier} />
+        <StaffMark role={member.role} />
+      </View>
+      <View className="gap-1.5">
+        {!!email && <Fact label="E-mail" value={email} />}
+        {birthday && (
+          <Fact label="Birthday" value={`${MONTH_NAMES[birthday.month - 1]} ${birthday.day}`} />
+        )}
+        {!isDeleted && <Fact label="Referral code" value={member.referralCode} />}
+        <Fact label="Joined" value={formatDayWithYear(member.createdAtLocal)} />
+        <Fact label={`Spend in ${SPEND_WINDOW_DAYS} days`} value={formatCents(member.spend90dCents)} />
+        <Fact
+          label={`Wrong totals in ${GUESSING.windowDays} days`}
+          value={String(recentMisses)}
+          tone={recentMisses >= GUESSING.missesBeforeNoSlips ? 'error' : 'default'}
+        />
+      </View>
+      {isSelf || isDeleted ? (
+        <Text size="sm" tone="muted">
+          {isSelf ? 'Only another manager can adjust your balance.' : 'This account was deleted.'}
+        </Text>
+      ) : (
+        <Button
+          label="Adjust balance"
+          variant="outline"
+          icon="swap-vert"
+          needsNetwork
+          onPress={() => setIsAdjusting(true)}
+        />
+      )}
+      {isAdjusting && <AdjustDialog member={member} onClose={() => setIsAdjusting(false)} />}
+    </Card>
+  );
+}

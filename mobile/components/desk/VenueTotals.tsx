@@ -1,0 +1,39 @@
+import type { Overview } from '@loyalty/domain/api/desk';
+import { formatCount } from '@loyalty/domain/money';
+import { View } from 'react-native';
+import { Card } from '@/components/ui/card';
+import { Text } from '@/components/ui/text';
+import { Fact } from './Fact';
+
+const signed = (points: number) => (points < 0 ? '−' : '+') + formatCount(Math.abs(points));
+
+function Figure({ label, value }: { label: string; value: number }) {
+  return (
+    <View className="grow">
+      <Text size="sm" tone="muted">
+        {label}
+      </Text>
+      <Text size="2xl" className="font-bold">
+        {formatCount(value)}
+      </Text>
+    </View>
+  );
+}
+
+export function VenueTotals({ members, points }: Pick<Overview, 'members' | 'points'>) {
+  const { issued, redeemed, adjusted, forfeited, outstanding } = points;
+  return (
+    <Card>
+      <View className="flex-row flex-wrap gap-3">
+        <Figure label="Members" value={members} />
+        <Figure label="Points outstanding" value={outstanding} />
+      </View>
+      <View className="gap-1.5 border-t border-outline-100 pt-3">
+        <Fact label="Points issued" value={formatCount(issued)} />
+        <Fact label="Points redeemed" value={formatCount(redeemed)} />
+        {adjusted !== 0 && <Fact label="Adjusted by managers" value={signed(adjusted)} />}
+        {forfeited > 0 && <Fact label="Left in deleted accounts" value={formatCount(forfeited)} />}
+      </View>
+    </Card>
+  );
+}

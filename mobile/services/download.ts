@@ -1,0 +1,25 @@
+import { Directory, File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+import type { AppDispatch } from '@/store';
+import { onSignOut } from '@/store/sign-out';
+import type { Download } from './download.types';
+import { UNREACHABLE } from './failure';
+import { authorisedRequest } from './http';
+
+const downloads = () => new Directory(Paths.cache, 'downloads');
+
+// The app that a file is shared with may read it after the sheet has closed, so it stays till then.
+onSignOut(() => {
+  if (downloads().exists) downloads().delete();
+});
+
+/** Saves a protected file and opens the share sheet. Rejects with a Failure. */
+export async function downloadFile(dispatch: AppDispatch, { path, fileName, mediaType }: Download) {
+  const { url, headers } = dispatch(authorisedRequest(path));
+  downloads().create({ idempotent: true });
+  const file = new File(downloads(), fileName);
+  await File.downloadFileAsync(url, file, { headers, idempotent: true }).catch(() => {
+    throw UNREACHABLE;
+  });
+  await shareAsync(file.uri, { mimeType: mediaType });
+}

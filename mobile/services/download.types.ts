@@ -1,0 +1,6 @@
+export interface Download {
+  /** A path on the server. */
+  path: string;
+  fileName: string;
+  mediaType: string;
+}
