@@ -182,7 +182,11 @@ export const deskRoutes = {
     ...reading,
     path: '/manage/members',
     summary: 'Members, newest first, or by the start of a name, last name or e-mail, or by code',
-    query: pageQuery.extend({ search: optionalText(MAX_SEARCH).optional() }),
+    query: pageQuery.extend({
+      search: optionalText(MAX_SEARCH).optional(),
+      /** Without a search, `staff` lists every staff and manager account by name. */
+      filter: z.enum(['all', 'staff']).default('all'),
+    }),
     response: pageOf(deskMemberSchema),
   }),
   member: route({

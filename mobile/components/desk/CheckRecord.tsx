@@ -1,10 +1,12 @@
 import type { DeskCheck } from '@loyalty/domain/api/desk';
 import { formatDay, formatTime } from '@loyalty/domain/calendar';
+import { sourceName } from '@loyalty/domain/check-sources';
 import { formatCents } from '@loyalty/domain/money';
 import { View } from 'react-native';
 import { StatusPill } from '@/components/shared/StatusPill';
 import { Card } from '@/components/ui/card';
 import { Heading } from '@/components/ui/heading';
+import { Text } from '@/components/ui/text';
 import { Fact } from './Fact';
 import { checkStateOf } from './wording';
 
@@ -31,6 +33,7 @@ export function CheckRecord({ check, className = '' }: { check: DeskCheck; class
           <Fact label="Refund" value={formatCents(refundedCents)} tone="error" bold />
         )}
       </View>
+      <Text size="xs" tone="muted">{`From ${sourceName(check.source)}`}</Text>
     </Card>
   );
 }

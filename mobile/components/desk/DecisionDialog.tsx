@@ -47,11 +47,17 @@ export interface Deciding {
   offer: Offer;
 }
 
-export function DecisionDialog({ claim, checkId, offer, onClose }: Deciding & { onClose: () => void }) {
+export function DecisionDialog({
+  claim,
+  checkId,
+  offer,
+  onClose,
+}: Deciding & { onClose: () => void }) {
   const { decision, points } = offer;
   const { label, title, effect } = DECISION_WORDING[decision];
   const [decide] = useDecideClaimMutation();
-  const note = claim.review === 'refunded' && points < 0 ? 'Refunded or voided at the register' : '';
+  const note =
+    claim.review === 'refunded' && points < 0 ? 'Refunded or voided at the register' : '';
   const form = useSchemaForm(decisionSchema, { decision, checkId, note });
 
   return (

@@ -27,7 +27,13 @@ export function DeskClaimRow({ claim, within }: DeskClaimRowProps) {
       tone={review ? 'warning' : undefined}
       title={within === 'check' ? member.name : checkTitle(claim.checkNumber)}
       subtitle={within ? null : member.name}
-      trailing={<StatusPill label={label} tone={tone} icon={review ? REVIEW_LOOKS[review].icon : undefined} />}
+      trailing={
+        <StatusPill
+          label={label}
+          tone={tone}
+          icon={review ? REVIEW_LOOKS[review].icon : undefined}
+        />
+      }
       onPress={() => openCase(claim.id)}
     >
       <Text size="sm" tone="muted">

@@ -10,7 +10,12 @@ interface FactProps extends Pick<TextProps, 'tone' | 'bold'> {
 export function Fact({ label, value, ...look }: FactProps) {
   return (
     <View className="flex-row flex-wrap justify-between gap-x-3">
-      <Text size="sm" tone={look.bold ? 'default' : 'muted'} bold={look.bold} className="max-w-full">
+      <Text
+        size="sm"
+        tone={look.bold ? 'default' : 'muted'}
+        bold={look.bold}
+        className="max-w-full"
+      >
         {label}
       </Text>
       <Text size="sm" className="max-w-full" {...look}>

@@ -9,14 +9,14 @@ import { downloadFile } from '@/services/download';
 
 export function LedgerExport() {
   const dispatch = useAppDispatch();
-  const clock = useVenueClock();
+  const { today } = useVenueClock();
   const [state, setState] = useState<{ isBusy?: boolean; error?: unknown }>({});
 
   function download() {
     setState({ isBusy: true });
     downloadFile(dispatch, {
       path: deskRoutes.exportLedger.path,
-      fileName: clock ? `ledger-${clock.today}.csv` : 'ledger.csv',
+      fileName: `ledger-${today}.csv`,
       mediaType: 'text/csv',
     }).then(
       () => setState({}),

@@ -37,7 +37,10 @@ export function MemberCard({ member }: { member: RouteOutput<typeof deskRoutes.m
         )}
         {!isDeleted && <Fact label="Referral code" value={member.referralCode} />}
         <Fact label="Joined" value={formatDayWithYear(member.createdAtLocal)} />
-        <Fact label={`Spend in ${SPEND_WINDOW_DAYS} days`} value={formatCents(member.spend90dCents)} />
+        <Fact
+          label={`Spend in ${SPEND_WINDOW_DAYS} days`}
+          value={formatCents(member.spend90dCents)}
+        />
         <Fact
           label={`Wrong totals in ${GUESSING.windowDays} days`}
           value={String(recentMisses)}

@@ -36,11 +36,5 @@ export function MemberRow({ member, subtitle, onPress }: MemberRowProps) {
 }
 
 export function MemberSearchBox({ onSearch }: { onSearch: (text: string) => void }) {
-  return (
-    <SearchBox
-      label="Find a member"
-      placeholder="Name, e-mail or code"
-      onSearch={onSearch}
-    />
-  );
+  return <SearchBox label="Find a member" placeholder="Name, e-mail or code" onSearch={onSearch} />;
 }

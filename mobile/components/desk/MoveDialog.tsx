@@ -20,7 +20,11 @@ export interface Moving {
 
 type Closable = { onClose: () => void };
 
-function OwnerPicker({ from, onPick, onClose }: Moving & Closable & { onPick: (owner: DeskMember) => void }) {
+function OwnerPicker({
+  from,
+  onPick,
+  onClose,
+}: Moving & Closable & { onPick: (owner: DeskMember) => void }) {
   const [search, setSearch] = useState('');
   const found = useDeskMembersInfiniteQuery({ query: { search, limit: 8 } }, { skip: !search });
   const others = found.currentData?.pages[0]?.items.filter(({ id }) => id !== from.member.id) ?? [];
@@ -33,7 +37,11 @@ function OwnerPicker({ from, onPick, onClose }: Moving & Closable & { onPick: (o
     >
       <MemberSearchBox onSearch={setSearch} />
       {!!search && (
-        <QueryState query={found} empty="No other member matches." isEmpty={() => others.length === 0}>
+        <QueryState
+          query={found}
+          empty="No other member matches."
+          isEmpty={() => others.length === 0}
+        >
           {() =>
             others.map((member) => (
               <MemberRow key={member.id} member={member} onPress={() => onPick(member)} />

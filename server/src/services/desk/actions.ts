@@ -17,17 +17,15 @@ export async function listActions(
 
   const people = rows.flatMap((row) => [row.actorId, row.memberId]);
   const memberOf = await loadMembers(db.read, people);
-  const items = rows.map(
-    (row): ManagerAction => ({
-      id: row.id,
-      action: row.action as ManagerActionKind,
-      actor: memberOf(row.actorId),
-      member: memberOf(row.memberId),
-      claimId: row.refId,
-      points: row.points,
-      note: row.note,
-      ...time.stamp('createdAt', row.createdAt),
-    }),
-  );
+  const items = rows.map((row): ManagerAction => ({
+    id: row.id,
+    action: row.action as ManagerActionKind,
+    actor: memberOf(row.actorId),
+    member: memberOf(row.memberId),
+    claimId: row.refId,
+    points: row.points,
+    note: row.note,
+    ...time.stamp('createdAt', row.createdAt),
+  }));
   return { items, nextCursor };
 }

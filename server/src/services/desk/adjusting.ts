@@ -22,7 +22,8 @@ export async function postAdjustment(
   await postPoints(ctx, tx, memberId, [{ type: 'adjustment', points, refId, description }]);
 }
 
-type AdjustmentRequest = Adjustment & Pick<NewManagerAction, 'actorId' | 'memberId' | 'idempotencyKey'>;
+type AdjustmentRequest = Adjustment &
+  Pick<NewManagerAction, 'actorId' | 'memberId' | 'idempotencyKey'>;
 
 async function isRepeat(tx: Sql, action: NewManagerAction): Promise<boolean> {
   if (!action.idempotencyKey) return false;

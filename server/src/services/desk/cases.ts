@@ -69,7 +69,8 @@ export async function getCase(
   const credited = onCheck.find(({ status }) => status === 'credited');
 
   const isDisputedNow = claim.review === 'disputed' && !member.isDeleted;
-  const isMovable = !isOwn && check && canEarn(check) && (credited?.id === claim.id || isDisputedNow);
+  const isMovable =
+    !isOwn && check && canEarn(check) && (credited?.id === claim.id || isDisputedNow);
   const ofClaim = { memberId: member.id, claimId: claim.id, limit: MOST_SHOWN };
   const [shown, ...otherClaims] = await presentClaims(ctx, [claim, ...others]);
   const [shownCheck = null] = await presentChecks(ctx, check ? [check] : []);

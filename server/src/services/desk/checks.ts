@@ -22,10 +22,16 @@ async function pageWithNumber(sql: Sql, number: string, { cursor, limit }: PageQ
     .limit(limit + 1)
     .execute();
   const last = rows.length > limit ? rows[limit - 1] : undefined;
-  return { items: rows.slice(0, limit), nextCursor: last ? `${last.businessDay}_${last.id}` : null };
+  return {
+    items: rows.slice(0, limit),
+    nextCursor: last ? `${last.businessDay}_${last.id}` : null,
+  };
 }
 
-export async function findChecks(ctx: Context, { number, ...page }: PageQuery & { number?: string }) {
+export async function findChecks(
+  ctx: Context,
+  { number, ...page }: PageQuery & { number?: string },
+) {
   const found = number
     ? await pageWithNumber(ctx.db.read, number, page)
     : await pageNewestFirst(checksWithClaimant(ctx.db.read), page, asRead);

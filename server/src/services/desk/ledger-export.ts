@@ -44,7 +44,11 @@ async function* ledgerLines({ db, time }: Context): AsyncGenerator<string> {
     const rows: Awaited<ReturnType<typeof selectEntries>> = await selectEntries(db.read, { after });
     yield stringify(
       rows.map((row) => ({ ...row, time: time.local(row.createdAt).replace('T', ' ') })),
-      { columns: Object.keys(COLUMNS), escape_formulas: true, cast: { string: defuseInnerFormulas } },
+      {
+        columns: Object.keys(COLUMNS),
+        escape_formulas: true,
+        cast: { string: defuseInnerFormulas },
+      },
     );
     after = rows[ROWS_PER_READ - 1]?.id;
   }

@@ -14,9 +14,15 @@ const LAST_CHARACTER = '\u{10FFFF}';
 
 export async function findMembers(
   { db }: Context,
-  { search, ...page }: PageQuery & { search?: string },
+  { search, filter, ...page }: PageQuery & { search?: string; filter: 'all' | 'staff' },
 ) {
   const current = selectMembers(db.read).where('deletedAt', 'is', null);
+  if (!search && filter === 'staff') {
+    // Sorted here, so that the planner takes the small index of staff rather than that of names.
+    const staff = await current.where('role', '<>', raw.lit('member' as const)).execute();
+    const items = staff.map(presentMember).sort((a, b) => a.name.localeCompare(b.name));
+    return { items, nextCursor: null };
+  }
   if (!search) return pageNewestFirst(current, page, presentMember);
 
   // A range, unlike LIKE, uses the index on both engines and gives % and _ no meaning.
@@ -32,13 +38,17 @@ export async function findMembers(
     startingWith(raw.raw(LAST_NAME), name).execute(),
     startingWith(raw.ref('email'), search.toLowerCase()).execute(),
   ]);
-  const byId = new Map<string, DeskMember>(matches.flat().map((row) => [row.id, presentMember(row)]));
+  const byId = new Map<string, DeskMember>(
+    matches.flat().map((row) => [row.id, presentMember(row)]),
+  );
   return { items: [...byId.values()].slice(0, page.limit), nextCursor: null };
 }
 
 export async function getDeskMember(ctx: Context, { memberId }: { memberId: string }) {
   const { name, isDeleted } = await loadMember(ctx.db.read, memberId);
-  const recentMisses = isDeleted ? 0 : (await loadClaimant(ctx, ctx.db.read, memberId)).recentMisses;
+  const recentMisses = isDeleted
+    ? 0
+    : (await loadClaimant(ctx, ctx.db.read, memberId)).recentMisses;
   return { ...(await getMember(ctx, { memberId })), name, isDeleted, recentMisses };
 }
 

@@ -65,7 +65,8 @@ async function move(ctx: Context, tx: Sql, request: Move): Promise<string> {
   const { claim, check, member: holder, isOwn } = await loadCase(tx, request);
   if (isOwn || toMemberId === actorId) throw ownCase();
   if (claim.status !== 'credited' || !check) throw caseChanged();
-  if (toMemberId === holder.id) throw conflict('same_member', 'That member already has this check.');
+  if (toMemberId === holder.id)
+    throw conflict('same_member', 'That member already has this check.');
   if ((await loadMember(tx, toMemberId)).isDeleted) throw deletedMember();
   if (!canEarn(check)) {
     throw conflict('earns_nothing', 'This check is open, voided or refunded, so it earns nothing.');
@@ -88,7 +89,8 @@ async function move(ctx: Context, tx: Sql, request: Move): Promise<string> {
   });
 
   const credited = await creditClaim(ctx, tx, {
-    claim: (await takeOwnersClaim(tx, toMemberId, check.id)) ?? claimOnBehalfOf(ctx, toMemberId, check),
+    claim:
+      (await takeOwnersClaim(tx, toMemberId, check.id)) ?? claimOnBehalfOf(ctx, toMemberId, check),
     check,
     claimant: await loadClaimant(ctx, tx, toMemberId),
     isDoubtful: false,

@@ -21,7 +21,9 @@ function CheckRow({ check }: { check: DeskCheck }) {
       trailing={<StatusPill {...checkStateOf(check)} />}
       onPress={() => router.push(`/manage/checks/${check.id}`)}
     >
-      {check.claimedBy && <Text size="sm" tone="primary">{`Claimed by ${check.claimedBy.name}`}</Text>}
+      {check.claimedBy && (
+        <Text size="sm" tone="primary">{`Claimed by ${check.claimedBy.name}`}</Text>
+      )}
     </CardRow>
   );
 }

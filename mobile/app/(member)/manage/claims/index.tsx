@@ -1,9 +1,11 @@
 import type { DeskClaim, ManagerAction } from '@loyalty/domain/api/desk';
+import { router } from 'expo-router';
 import { useState } from 'react';
 import { ActionRow } from '@/components/desk/ActionRow';
 import { DeskClaimRow } from '@/components/desk/DeskClaimRow';
 import { PagedList } from '@/components/layout/PagedList';
 import { Screen } from '@/components/layout/Screen';
+import { RegisterStatus } from '@/components/register/RegisterStatus';
 import { Chips } from '@/components/ui/chips';
 import { POLLING, useManagerActionsInfiniteQuery, useReviewsInfiniteQuery } from '@/services/desk';
 
@@ -27,7 +29,12 @@ export default function ClaimsScreen() {
     <Screen title="Claims" scroll={false}>
       <PagedList<DeskClaim | ManagerAction>
         query={queries[list]}
-        header={<Chips label="List" options={LISTS} value={list} onChange={setList} />}
+        header={
+          <>
+            <RegisterStatus onPress={() => router.push('/manage/register')} />
+            <Chips label="List" options={LISTS} value={list} onChange={setList} />
+          </>
+        }
         empty={EMPTY[list]}
         renderItem={(item) =>
           'action' in item ? <ActionRow action={item} /> : <DeskClaimRow claim={item} />

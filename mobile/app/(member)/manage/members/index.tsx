@@ -3,13 +3,20 @@ import { MemberRow, MemberSearchBox } from '@/components/desk/MemberRow';
 import { PagedList } from '@/components/layout/PagedList';
 import { Screen } from '@/components/layout/Screen';
 import { EmptyLine } from '@/components/shared/QueryState';
+import { Chips } from '@/components/ui/chips';
 import { useDeskMembersInfiniteQuery } from '@/services/desk';
 
 const limit = 30;
 
+const FILTERS = [
+  { value: 'all', label: 'Newest' },
+  { value: 'staff', label: 'Staff' },
+] as const;
+
 export default function MembersScreen() {
   const [search, setSearch] = useState('');
-  const members = useDeskMembersInfiniteQuery({ query: { search, limit } });
+  const [filter, setFilter] = useState<'all' | 'staff'>('all');
+  const members = useDeskMembersInfiniteQuery({ query: { search, filter, limit } });
   const isCutShort = !!search && members.currentData?.pages[0]?.items.length === limit;
   return (
     <Screen title="Members" scroll={false}>
@@ -18,7 +25,12 @@ export default function MembersScreen() {
         header={
           <>
             <MemberSearchBox onSearch={setSearch} />
-            {isCutShort && <EmptyLine>{`The first ${limit} matches. Type more to narrow them.`}</EmptyLine>}
+            {!search && (
+              <Chips label="Show" options={FILTERS} value={filter} onChange={setFilter} />
+            )}
+            {isCutShort && (
+              <EmptyLine>{`The first ${limit} matches. Type more to narrow them.`}</EmptyLine>
+            )}
           </>
         }
         empty="Nobody matches. Try the start of a first name, last name or e-mail address."

@@ -9,6 +9,7 @@ import { countOf } from '@/components/desk/wording';
 import { CardRow } from '@/components/layout/CardRow';
 import { Screen } from '@/components/layout/Screen';
 import { SectionTitle } from '@/components/layout/SectionTitle';
+import { RegisterStatus } from '@/components/register/RegisterStatus';
 import { EmptyLine, QueryState } from '@/components/shared/QueryState';
 import { POLLING, useOverviewQuery } from '@/services/desk';
 
@@ -50,6 +51,7 @@ export default function OverviewScreen() {
   const overview = useOverviewQuery(undefined, POLLING);
   return (
     <Screen title="Overview">
+      <RegisterStatus onPress={() => router.push('/manage/register')} />
       <QueryState query={overview}>{(figures) => <Figures {...figures} />}</QueryState>
     </Screen>
   );

@@ -34,7 +34,9 @@ function CaseDetails({ claimCase }: { claimCase: ClaimCase }) {
   return (
     <>
       <CaseSummary claimCase={claimCase} />
-      {isOwn && <Notice message="This claim involves you, so only another manager can act on it." />}
+      {isOwn && (
+        <Notice message="This claim involves you, so only another manager can act on it." />
+      )}
       <Evidence claim={claim} check={check} />
 
       <SectionTitle title="Claimed by" />
