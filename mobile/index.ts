@@ -1,1 +1,2 @@
+import './launch';
 import 'expo-router/entry';

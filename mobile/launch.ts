@@ -1,0 +1,6 @@
+// Runs before any screen loads, and also when Android wakes the app only to draw its widget.
+import { startCrashReports } from '@/services/crash-reports';
+import { registerWidget } from '@/widgets/home-screen';
+
+startCrashReports();
+registerWidget();

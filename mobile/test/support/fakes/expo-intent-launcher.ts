@@ -1,0 +1,1 @@
+jest.mock('expo-intent-launcher', () => ({ startActivityAsync: jest.fn() }));

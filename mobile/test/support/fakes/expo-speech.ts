@@ -1,0 +1,1 @@
+jest.mock('expo-speech', () => ({ speak: jest.fn(), stop: async () => {} }));
