@@ -17,6 +17,8 @@ export async function runServer(ctx: Context, extras?: RouteGroup[]): Promise<st
   const stopJobs = startJobs(ctx);
   for (const signal of ['SIGINT', 'SIGTERM']) {
     process.once(signal, async () => {
+      // Otherwise a connection that was busy would be kept alive, and hold up the exit.
+      setInterval(() => app.server.closeIdleConnections(), 100).unref();
       await Promise.all([app.close(), stopJobs()]);
       await ctx.db.close();
     });

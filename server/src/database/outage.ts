@@ -1,6 +1,6 @@
 const SQLITE = /^SQLITE_(FULL|IOERR|BUSY|CANTOPEN|READONLY)/;
-// Lost connections, exhausted resources, a shutdown, and a transaction that kept losing races.
-const POSTGRES = /^(08|53|57P|58|40)\w{2,3}$/;
+// A lost connection, exhausted resources, a shutdown or an I/O error.
+const POSTGRES = /^(08|53|57P|58)\w{2,3}$/;
 const NETWORK = /^E(CONN\w+|PIPE|TIMEDOUT|HOSTUNREACH|NOTFOUND|AI_AGAIN)$/;
 // The pg driver gives these no code.
 const DROPPED =

@@ -1,22 +1,21 @@
-import { setTimeout as sleep } from 'node:timers/promises';
-import { Kysely, PostgresDialect } from 'kysely';
+import { Kysely, PostgresDialect, sql } from 'kysely';
 import pg from 'pg';
 import type { Logger } from 'pino';
 import { migrate } from './migrate';
-import type { Database, Tables } from './types';
+import type { Database, Sql, Tables } from './types';
 
-const RETRIED_STATES = new Set(['40001', '40P01', '23505']);
-const MAX_TRIES = 30;
+// A failure to serialise, a deadlock, or a unique key that another write took first.
+const LOST_RACE = new Set(['40001', '40P01', '23505']);
 
 // Times, counts and sums all fit a double, and SQLite returns them as numbers too.
 pg.types.setTypeParser(pg.types.builtins.INT8, Number);
 pg.types.setTypeParser(pg.types.builtins.NUMERIC, Number);
 
 const lostARace = (error: unknown) =>
-  error instanceof pg.DatabaseError && RETRIED_STATES.has(error.code ?? '');
+  error instanceof pg.DatabaseError && LOST_RACE.has(error.code ?? '');
 
 export async function openPostgres(url: string, log: Logger): Promise<Database> {
-  const pool = new pg.Pool({ connectionString: url, connectionTimeoutMillis: 5000 });
+  const pool = new pg.Pool({ connectionString: url, connectionTimeoutMillis: 10_000 });
   pool.on('error', (err) => log.warn({ err }, 'An idle database connection was lost'));
   // The query that was running fails by itself; unheard, the event would end the process.
   pool.on('connect', (client) => client.on('error', () => {}));
@@ -26,19 +25,25 @@ export async function openPostgres(url: string, log: Logger): Promise<Database> 
     throw error;
   });
 
+  // A table lock, unlike an advisory one, is granted before the transaction takes its snapshot.
+  const attempt = <Result>(lock: 'row share' | 'exclusive', work: (tx: Sql) => Promise<Result>) =>
+    read
+      .transaction()
+      .setIsolationLevel('serializable')
+      .execute(async (tx) => {
+        await sql.raw(`lock table "state" in ${lock} mode`).execute(tx);
+        return work(tx);
+      });
+
   return {
     engine: 'postgres',
     read,
-    async write(work) {
-      for (let tries = 1; ; tries += 1) {
-        try {
-          return await read.transaction().setIsolationLevel('serializable').execute(work);
-        } catch (error) {
-          if (!lostARace(error) || tries === MAX_TRIES) throw error;
-          await sleep(Math.random() * Math.min(2 ** tries, 200));
-        }
-      }
-    },
+    // Writes run side by side. One that loses a race runs again alone, so it cannot lose twice.
+    write: (work) =>
+      attempt('row share', work).catch((error: unknown) => {
+        if (!lostARace(error)) throw error;
+        return attempt('exclusive', work);
+      }),
     snapshot: (work) =>
       read
         .transaction()
