@@ -53,7 +53,7 @@ export const memberCanCancel = ({ status, startsAt }: Timed, now: number): boole
 export function nextBookingStatuses(
   { status, startsAt, date }: Timed & { date: Day },
   { now, today }: { now: number; today: Day },
-): BookingStatus[] {
+): Exclude<BookingStatus, 'booked'>[] {
   if (status === 'no_show') return ['honored'];
   if (status !== 'booked') return [];
   if (startsAt <= now) return ['honored', 'no_show', 'cancelled'];

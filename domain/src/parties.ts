@@ -8,7 +8,7 @@ export const PARTY_STATUSES = ['requested', 'confirmed', 'honored', 'declined'] 
 export type PartyStatus = (typeof PARTY_STATUSES)[number];
 
 /** Nothing leads out of honored, which is why its points are paid once. */
-export const NEXT_PARTY_STATUSES: Record<PartyStatus, PartyStatus[]> = {
+export const NEXT_PARTY_STATUSES: Record<PartyStatus, Exclude<PartyStatus, 'requested'>[]> = {
   requested: ['confirmed', 'declined'],
   confirmed: ['honored', 'declined'],
   honored: [],

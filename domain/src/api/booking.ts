@@ -41,7 +41,7 @@ export type BayBooking = z.infer<typeof bookingSchema>;
 export const staffBookingSchema = bookingSchema.extend({
   memberName: z.string(),
   /** What staff may make of it now. */
-  nextStatuses: z.array(z.enum(BOOKING_STATUSES)),
+  nextStatuses: z.array(z.enum(BOOKING_STATUSES).exclude(['booked'])),
 });
 export type StaffBooking = z.infer<typeof staffBookingSchema>;
 
@@ -61,6 +61,7 @@ const staffStatus = z.enum(
 );
 export type StaffStatus = z.infer<typeof staffStatus>;
 
+const BAY = `Choose a bay from 1 to ${BAYS.length}.`;
 const dateQuery = z.object({ date: day.optional() });
 
 export const bookingRoutes = {
@@ -78,7 +79,7 @@ export const bookingRoutes = {
     access: 'member',
     summary: 'Book a slot; 409 if it is taken',
     body: z.object({
-      bay: z.literal(BAYS, `Choose a bay from 1 to ${BAYS.length}.`),
+      bay: z.int(BAY).min(1, BAY).max(BAYS.length, BAY),
       startsAt: z.iso
         .datetime({ offset: true, error: "Send a slot's startsAt, as an ISO 8601 instant." })
         .max(40),

@@ -20,7 +20,7 @@ export const staffPartySchema = partySchema.extend({
   memberName: z.string(),
   isOutsideHours: z.boolean(),
   /** What the caller may make of it. */
-  nextStatuses: z.array(z.enum(PARTY_STATUSES)),
+  nextStatuses: z.array(z.enum(PARTY_STATUSES).exclude(['requested'])),
 });
 export type StaffParty = z.infer<typeof staffPartySchema>;
 

@@ -1,5 +1,53 @@
+import type { BayBooking } from '@loyalty/domain/api/booking';
+import {
+  countsTowardLimit,
+  JACKPOT_CENTS,
+  MAX_FUTURE_BOOKINGS,
+  SLOT_MINUTES,
+  SLOT_PRICE_CENTS,
+} from '@loyalty/domain/bays';
+import { MINUTE_MS } from '@loyalty/domain/calendar';
+import { formatPrice } from '@loyalty/domain/money';
+import { BayPicker } from '@/components/booking/BayPicker';
+import { withTimes } from '@/components/booking/booking-wording';
+import { BookingRow } from '@/components/booking/BookingRow';
+import { CardRow } from '@/components/layout/CardRow';
 import { Screen } from '@/components/layout/Screen';
+import { SectionTitle } from '@/components/layout/SectionTitle';
+import { QueryState } from '@/components/shared/QueryState';
+import { useServerNow } from '@/hooks/useClock';
+import { useBookingsQuery } from '@/services/booking';
 
 export default function GolfScreen() {
-  return <Screen title="Golf" />;
+  const bookings = useBookingsQuery();
+  const now = useServerNow(MINUTE_MS);
+  const items = bookings.data?.items ?? [];
+  const hasEnded = ({ startsAt, durationMin }: BayBooking) =>
+    Date.parse(startsAt) + durationMin * MINUTE_MS <= now;
+  const upcoming = items.filter((booking) => !hasEnded(booking));
+  const past = items.filter(hasEnded).reverse();
+  const held = upcoming.filter((booking) => countsTowardLimit(withTimes(booking), now));
+  const row = (booking: BayBooking) => <BookingRow key={booking.id} booking={booking} now={now} />;
+
+  return (
+    <Screen title="Golf" subtitle={`${formatPrice(SLOT_PRICE_CENTS)} for ${SLOT_MINUTES} minutes`}>
+      <CardRow
+        icon="emoji-events"
+        tone="primary"
+        title={`${formatPrice(JACKPOT_CENTS)} jackpot`}
+        subtitle="For a hole-in-one on the floating green."
+      />
+      <SectionTitle title="My bookings" />
+      <QueryState
+        query={bookings}
+        empty="Nothing booked. Tap a free slot below."
+        isEmpty={() => upcoming.length === 0}
+      >
+        {() => upcoming.map(row)}
+      </QueryState>
+      <BayPicker isAtLimit={held.length >= MAX_FUTURE_BOOKINGS} />
+      {past.length > 0 && <SectionTitle title="Past bookings" />}
+      {past.map(row)}
+    </Screen>
+  );
 }

@@ -1,5 +1,71 @@
+import type { VenueEvent } from '@loyalty/domain/api/event';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { EVENT_ICONS, formatPlaces, formatSpan } from '@/components/event/event-wording';
+import { EventDialog } from '@/components/event/EventDialog';
+import { CardRow } from '@/components/layout/CardRow';
 import { Screen } from '@/components/layout/Screen';
+import { ConfirmDialog } from '@/components/shared/ConfirmDialog';
+import { QueryState } from '@/components/shared/QueryState';
+import { Button } from '@/components/ui/button';
+import { useDeleteEventMutation, useEventsQuery } from '@/services/event';
 
 export default function ManageEventsScreen() {
-  return <Screen title="Events" />;
+  const events = useEventsQuery();
+  const [deleteEvent] = useDeleteEventMutation();
+  const [editing, setEditing] = useState<{ event?: VenueEvent }>();
+  const [deleting, setDeleting] = useState<VenueEvent>();
+
+  const row = (event: VenueEvent) => (
+    <CardRow
+      key={event.id}
+      icon={EVENT_ICONS[event.type]}
+      title={event.title}
+      subtitle={`${formatSpan(event)}\n${event.rsvpCount} going · ${formatPlaces(event)}`}
+    >
+      <View className="flex-row flex-wrap gap-x-2">
+        <Button
+          label="Edit"
+          aria-label={`Edit ${event.title}`}
+          size="sm"
+          variant="outline"
+          needsNetwork
+          onPress={() => setEditing({ event })}
+        />
+        <Button
+          label="Delete"
+          aria-label={`Delete ${event.title}`}
+          size="sm"
+          variant="outline"
+          destructive
+          needsNetwork
+          onPress={() => setDeleting(event)}
+        />
+      </View>
+    </CardRow>
+  );
+
+  return (
+    <Screen
+      title="Events"
+      subtitle="In the venue's time"
+      action={{ label: 'Add', icon: 'add', needsNetwork: true, onPress: () => setEditing({}) }}
+    >
+      <QueryState query={events} empty="No events are planned. Add the first.">
+        {({ items }) => items.map(row)}
+      </QueryState>
+      {editing && <EventDialog event={editing.event} onClose={() => setEditing(undefined)} />}
+      {deleting && (
+        <ConfirmDialog
+          isOpen
+          title="Delete this event?"
+          message={`${deleting.title} leaves every member's calendar, and its RSVPs (${deleting.rsvpCount}) are cancelled.`}
+          confirmLabel="Delete"
+          destructive
+          onConfirm={() => deleteEvent({ params: { id: deleting.id } }).unwrap()}
+          onClose={() => setDeleting(undefined)}
+        />
+      )}
+    </Screen>
+  );
 }

@@ -1,0 +1,179 @@
+import { addEvent, book, week } from '../server/test/support/outings';
+import {
+  button,
+  expect,
+  expectAccessible,
+  field,
+  heading,
+  screenshot,
+  tab,
+  test,
+  text,
+} from './support';
+
+test('acceptance 7: bay 2 is booked at 6:00 pm, and a second member cannot book it', async ({
+  venue,
+  open,
+  newPhone,
+}) => {
+  const first = await open(await venue.member(), '/golf');
+  const second = await open(await venue.member(), '/golf', await newPhone());
+  await expect(text(first, '$3,000 jackpot')).toBeVisible();
+  await button(second, 'Bay 2 at 6:00 pm, free').click();
+
+  await button(first, 'Bay 2 at 6:00 pm, free').click();
+  await expect(text(first, '$40, payable at the venue')).toBeVisible();
+  await screenshot(first, 'golf-confirm');
+  await expectAccessible(first);
+  await button(first, 'Book').click();
+  await expect(button(first, 'Bay 2 at 6:00 pm, yours')).toBeDisabled();
+  await expect(text(first, 'Wed, Mar 3 at 6:00 pm')).toBeVisible();
+  await screenshot(first, 'golf-booked');
+  await expectAccessible(first);
+
+  await button(second, 'Book').click();
+  await expect(text(second, 'That slot has just been taken. Choose another.')).toBeVisible();
+  await button(second, 'Cancel').click();
+  await expect(button(second, 'Bay 2 at 6:00 pm, taken')).toBeDisabled();
+  await screenshot(second, 'golf-taken');
+});
+
+test('two bookings are the limit; only one over 2 hours away can be cancelled', async ({
+  venue,
+  open,
+  context,
+}) => {
+  const member = await venue.member();
+  await book(member, '2027-03-03T16:00');
+  await book(member, '2027-03-04T18:00', 3);
+  const page = await open(member, '/golf');
+  await expect(text(page, /^You can hold 2 bookings at a time/)).toBeVisible();
+  await expect(button(page, 'Bay 1 at 7:00 pm, free')).toBeDisabled();
+  await expect(button(page, /^Cancel Bay/)).toHaveCount(1);
+  await screenshot(page, 'golf-limit');
+  await expectAccessible(page);
+
+  await button(page, 'Cancel Bay 3, Thu, Mar 4 at 6:00 pm').click();
+  await button(page, 'Cancel booking').click();
+  await expect(text(page, 'Thu, Mar 4 at 6:00 pm')).toBeHidden();
+  await expect(button(page, 'Bay 1 at 7:00 pm, free')).toBeEnabled();
+
+  await context.setOffline(true);
+  await expect(button(page, 'Bay 1 at 7:00 pm, free')).toBeDisabled();
+  await expect(text(page, 'Wed, Mar 3 at 4:00 pm')).toBeVisible();
+});
+
+for (const timezoneId of ['Pacific/Kiritimati', 'Pacific/Pago_Pago']) {
+  test.describe(`with the phone in ${timezoneId}`, () => {
+    test.use({ timezoneId });
+
+    test('slots and the calendar keep venue time', async ({ venue, open }) => {
+      const manager = await venue.member({ role: 'manager' });
+      await manager.put('/manage/hours', { hours: week('18:00', '02:00', [1]) });
+      await addEvent(manager, {
+        startsAtLocal: '2027-03-31T23:00',
+        endsAtLocal: '2027-04-01T01:00',
+      });
+      const page = await open(manager, '/golf');
+      await expect(heading(page, 'Wed, Mar 3')).toBeVisible();
+
+      // The clocks go forward that Sunday, and Monday is closed.
+      await field(page, 'Date').fill('2027-03-15');
+      await expect(text(page, 'We are closed on Mon, Mar 15. Choose another day.')).toBeVisible();
+      await button(page, 'Previous day').click();
+      await button(page, 'Bay 4 at 12:00 am, free').click();
+      await button(page, 'Book').click();
+      await expect(text(page, 'Mon, Mar 15 at 12:00 am')).toBeVisible();
+      expect((await manager.get('/bookings')).body.items).toMatchObject([
+        { date: '2027-03-14', startsAt: '2027-03-15T04:00:00.000Z' },
+      ]);
+
+      await tab(page, 'Events').click();
+      await expect(button(page, /^\w+, Mar \d+, /)).toHaveCount(31);
+      const [lastDay, wednesdays] = [
+        await button(page, 'Wed, Mar 31, 1 event').boundingBox(),
+        await text(page, 'Wed').boundingBox(),
+      ];
+      expect(lastDay?.x).toBeCloseTo(wednesdays?.x ?? NaN, 0);
+    });
+  });
+}
+
+test('staff honor and mark no-shows today, and cancel on another date', async ({
+  venue,
+  open,
+  newPhone,
+}) => {
+  const ada = await venue.member({ name: 'Ada' });
+  const long = await venue.member({ name: 'Maximiliana-Wolfeschlegelsteinhausen Smith' });
+  await book(ada, '2027-03-03T16:00');
+  await book(ada, '2027-03-04T18:00');
+  await book(long, '2027-03-03T16:00', 2);
+  await venue.setClock('2027-03-03T16:15-05:00');
+
+  const page = await open(await venue.member({ role: 'staff' }), '/staff/bookings');
+  await button(page, /^Honor: Ada/).click();
+  await button(page, 'Honor').click();
+  await expect(text(page, 'Honored')).toBeVisible();
+  await screenshot(page, 'staff-bookings');
+  await expectAccessible(page);
+  await button(page, /^No-show: Max/).click();
+  await button(page, 'No-show').click();
+  await expect(button(page, /^Cancel booking: Max/)).toBeHidden();
+
+  await button(page, 'Next day').click();
+  await button(page, /^Cancel booking: Ada/).click();
+  await button(page, 'Cancel booking').click();
+  await expect(text(page, 'Cancelled')).toBeVisible();
+
+  const phone = await open(ada, '/golf', await newPhone());
+  await expect(text(phone, 'Bay 1 · Cancelled by the venue')).toBeVisible();
+});
+
+test('a manager checks the default hours, and sees what closing a date cancels', async ({
+  venue,
+  open,
+}) => {
+  const ada = await venue.member({ name: 'Ada' });
+  await book(ada, '2027-03-04T18:00');
+  await book(ada, '2027-03-08T18:00');
+  const page = await open(await venue.member({ role: 'manager' }), '/manage');
+  await button(page, /^Check your opening hours/).click();
+  await expect(text(page, 'Check these hours')).toBeVisible();
+  await screenshot(page, 'manage-hours');
+  await expectAccessible(page);
+
+  await button(page, 'Edit').click();
+  await page.getByRole('switch', { name: 'Open on Monday' }).click();
+  await field(page, 'Friday closes').fill('');
+  await button(page, 'Save').click();
+  await expect(text(page, 'Choose a time.')).toBeVisible();
+  await field(page, 'Friday closes').fill('02:00');
+  await screenshot(page, 'manage-hours-form');
+  await expectAccessible(page);
+  await button(page, 'Save').click();
+  await expect(text(page, 'Bay 1, Mon, Mar 8 at 6:00 pm')).toBeVisible();
+  await button(page, 'Back to the form').click();
+  await expect(field(page, 'Friday closes')).toHaveValue('02:00');
+  await button(page, 'Save').click();
+  await button(page, 'Save and cancel it').click();
+  await expect(text(page, '11:00 am – 2:00 am')).toBeVisible();
+  await expect(text(page, 'Closed')).toBeVisible();
+  await expect(text(page, 'Check these hours')).toBeHidden();
+
+  await button(page, 'Close a date').click();
+  await field(page, 'Date').fill('2027-03-04');
+  await button(page, 'Save').click();
+  await expect(text(page, 'Bay 1, Thu, Mar 4 at 6:00 pm')).toBeVisible();
+  await screenshot(page, 'manage-close-date');
+  await expectAccessible(page);
+  await button(page, 'Save and cancel it').click();
+
+  await button(page, 'Reopen Thu, Mar 4, 2027').click();
+  await button(page, 'Reopen').click();
+  await expect(text(page, /^None\. Close a date/)).toBeVisible();
+  expect((await ada.get('/bookings')).body.items).toMatchObject([
+    { status: 'cancelled' },
+    { status: 'cancelled' },
+  ]);
+});

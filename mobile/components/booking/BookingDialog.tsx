@@ -1,0 +1,45 @@
+import type { Slot } from '@loyalty/domain/api/booking';
+import {
+  CANCEL_NOTICE_HOURS,
+  memberCanCancel,
+  SLOT_MINUTES,
+  SLOT_PRICE_CENTS,
+} from '@loyalty/domain/bays';
+import { formatDayAndTime } from '@loyalty/domain/calendar';
+import { formatPrice } from '@loyalty/domain/money';
+import { ConfirmDialog } from '@/components/shared/ConfirmDialog';
+import { Notice } from '@/components/shared/Notice';
+import { Text } from '@/components/ui/text';
+import { useServerNow } from '@/hooks/useClock';
+import { useBookBayMutation } from '@/services/booking';
+import { haptics } from '@/services/haptics';
+
+export function BookingDialog({ slot, onClose }: { slot: Slot; onClose: () => void }) {
+  const [book] = useBookBayMutation();
+  const { bay, startsAt } = slot;
+  const now = useServerNow();
+  const canCancel = memberCanCancel({ status: 'booked', startsAt: Date.parse(startsAt) }, now);
+
+  return (
+    <ConfirmDialog
+      isOpen
+      title={`Book bay ${bay}?`}
+      message={`${formatDayAndTime(slot.startsAtLocal)}, for ${SLOT_MINUTES} minutes.`}
+      confirmLabel="Book"
+      onConfirm={() => book({ body: { bay, startsAt } }).unwrap().then(haptics.success)}
+      onClose={onClose}
+    >
+      <Text bold>{`${formatPrice(SLOT_PRICE_CENTS)}, payable at the venue`}</Text>
+      {canCancel ? (
+        <Text size="sm" tone="muted">
+          {`You can cancel up to ${CANCEL_NOTICE_HOURS} hours before it starts.`}
+        </Text>
+      ) : (
+        <Notice
+          tone="warning"
+          message={`It starts within ${CANCEL_NOTICE_HOURS} hours, so you cannot cancel it in the app.`}
+        />
+      )}
+    </ConfirmDialog>
+  );
+}

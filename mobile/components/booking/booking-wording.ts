@@ -1,0 +1,24 @@
+import type { BayBooking } from '@loyalty/domain/api/booking';
+import type { BookingStatus } from '@loyalty/domain/bays';
+import { formatDayAndTime } from '@loyalty/domain/calendar';
+import type { PartyStatus } from '@loyalty/domain/parties';
+import type { Tone } from '@/components/ui/card';
+
+export const STATUS_PILLS: Record<BookingStatus | PartyStatus, { label: string; tone: Tone }> = {
+  booked: { label: 'Booked', tone: 'primary' },
+  requested: { label: 'Requested', tone: 'warning' },
+  confirmed: { label: 'Confirmed', tone: 'primary' },
+  honored: { label: 'Honored', tone: 'success' },
+  no_show: { label: 'No-show', tone: 'error' },
+  cancelled: { label: 'Cancelled', tone: 'default' },
+  declined: { label: 'Declined', tone: 'default' },
+};
+
+/** "Bay 2, Wed, Jan 6 at 6:00 pm". */
+export const formatSlot = ({ bay, startsAtLocal }: Pick<BayBooking, 'bay' | 'startsAtLocal'>) =>
+  `Bay ${bay}, ${formatDayAndTime(startsAtLocal)}`;
+
+export const withTimes = (booking: BayBooking) => ({
+  ...booking,
+  startsAt: Date.parse(booking.startsAt),
+});

@@ -1,0 +1,46 @@
+import { useController, type FieldValues } from 'react-hook-form';
+import { View } from 'react-native';
+import { FieldFrame, type FieldProps } from '@/components/shared/fields/FieldFrame';
+import { DateTimeInput } from '@/components/ui/date-time-input';
+
+type DayAndTimeFieldProps<Values extends FieldValues, Output> = FieldProps<Values, Output> & {
+  onDayChange?: (day: string, before: string) => void;
+};
+
+/** Holds "2027-01-06T18:00", in which either half may still be empty. */
+export function DayAndTimeField<Values extends FieldValues, Output>({
+  control,
+  name,
+  onDayChange,
+  ...frame
+}: DayAndTimeFieldProps<Values, Output>) {
+  const { field, fieldState } = useController({ control, name });
+  const [day = '', time = ''] = String(field.value).split('T');
+  return (
+    <FieldFrame {...frame} error={fieldState.error?.message}>
+      <View className="flex-row flex-wrap gap-2">
+        <View className="grow basis-40">
+          <DateTimeInput
+            mode="date"
+            label={`${frame.label}: date`}
+            value={day}
+            isInvalid={fieldState.invalid}
+            onChange={(chosen) => {
+              field.onChange(`${chosen}T${time}`);
+              onDayChange?.(chosen, day);
+            }}
+          />
+        </View>
+        <View className="grow basis-36">
+          <DateTimeInput
+            mode="time"
+            label={`${frame.label}: time`}
+            value={time}
+            isInvalid={fieldState.invalid}
+            onChange={(chosen) => field.onChange(`${day}T${chosen}`)}
+          />
+        </View>
+      </View>
+    </FieldFrame>
+  );
+}

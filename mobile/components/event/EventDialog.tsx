@@ -1,0 +1,73 @@
+import { eventFormSchema, type VenueEvent } from '@loyalty/domain/api/event';
+import { EVENT_TYPE_NAMES, EVENT_TYPES } from '@loyalty/domain/events';
+import { ChoiceField, NumberField, TextField } from '@/components/shared/fields';
+import { FormDialog } from '@/components/shared/FormDialog';
+import { useVenueClock } from '@/hooks/useClock';
+import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { useCreateEventMutation, useUpdateEventMutation } from '@/services/event';
+import { DayAndTimeField } from './DayAndTimeField';
+
+const TYPES = EVENT_TYPES.map((value) => ({ value, label: EVENT_TYPE_NAMES[value] }));
+
+/** Edits `event`, or adds one. */
+export function EventDialog({ event, onClose }: { event?: VenueEvent; onClose: () => void }) {
+  const { nowLocal } = useVenueClock();
+  const [create] = useCreateEventMutation();
+  const [update] = useUpdateEventMutation();
+  const form = useSchemaForm(
+    eventFormSchema,
+    event ?? {
+      title: '',
+      type: 'music',
+      startsAtLocal: 'T19:00',
+      endsAtLocal: 'T22:00',
+      generalOpenAtLocal: nowLocal,
+      capacity: null,
+      description: '',
+    },
+  );
+  const { control } = form;
+
+  function keepEndOnSameDay(day: string, before: string) {
+    const [endDay, endTime] = form.getValues('endsAtLocal').split('T');
+    if (endDay !== before) return;
+    form.setValue('endsAtLocal', `${day}T${endTime}`, {
+      shouldValidate: form.getFieldState('endsAtLocal').invalid,
+    });
+  }
+
+  return (
+    <FormDialog
+      title={event ? 'Edit event' : 'New event'}
+      form={form}
+      onSubmit={(body) =>
+        (event ? update({ params: { id: event.id }, body }) : create({ body })).unwrap()
+      }
+      onClose={onClose}
+    >
+      <TextField control={control} name="title" label="Title" maxLength={80} />
+      <ChoiceField control={control} name="type" label="Type" options={TYPES} />
+      <DayAndTimeField
+        control={control}
+        name="startsAtLocal"
+        label="Starts"
+        onDayChange={keepEndOnSameDay}
+      />
+      <DayAndTimeField control={control} name="endsAtLocal" label="Ends" />
+      <DayAndTimeField
+        control={control}
+        name="generalOpenAtLocal"
+        label="RSVP opens"
+        hint="For everyone. Higher tiers get in earlier."
+      />
+      <NumberField control={control} name="capacity" label="Places" hint="Empty for no limit." />
+      <TextField
+        control={control}
+        name="description"
+        label="Description"
+        multiline
+        maxLength={1000}
+      />
+    </FormDialog>
+  );
+}

@@ -1,0 +1,28 @@
+import type { VenueEvent } from '@loyalty/domain/api/event';
+import { formatDayAndTime } from '@loyalty/domain/calendar';
+import { EVENT_TYPE_NAMES, opensForYou } from '@loyalty/domain/events';
+import { router } from 'expo-router';
+import { CardRow } from '@/components/layout/CardRow';
+import { StatusPill } from '@/components/shared/StatusPill';
+import { Text } from '@/components/ui/text';
+import { EVENT_ICONS, rsvpStateOf } from './event-wording';
+
+export function EventRow({ event, now }: { event: VenueEvent; now: number }) {
+  const state = rsvpStateOf(event, now);
+  return (
+    <CardRow
+      icon={EVENT_ICONS[event.type]}
+      title={event.title}
+      subtitle={`${formatDayAndTime(event.startsAtLocal)} · ${EVENT_TYPE_NAMES[event.type]}`}
+      onPress={() => router.push(`/event/${event.id}`)}
+    >
+      {state === 'going' && <StatusPill label="Going" tone="success" className="mt-1" />}
+      {state === 'full' && <StatusPill label="Full" className="mt-1" />}
+      {state === 'not_open' && (
+        <Text size="sm" tone="warning">
+          {opensForYou(event.rsvpOpensAtLocal)}
+        </Text>
+      )}
+    </CardRow>
+  );
+}

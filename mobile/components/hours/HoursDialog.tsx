@@ -1,0 +1,67 @@
+import { hoursFormSchema } from '@loyalty/domain/api/hours';
+import { WEEKDAY_NAMES } from '@loyalty/domain/calendar';
+import type { VenueHours } from '@loyalty/domain/hours';
+import { useWatch } from 'react-hook-form';
+import { View } from 'react-native';
+import { TimeField } from '@/components/shared/fields';
+import { Switch } from '@/components/ui/switch';
+import { Text } from '@/components/ui/text';
+import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { useSetHoursMutation } from '@/services/hours';
+import { ScheduleDialog } from './ScheduleDialog';
+
+export function HoursDialog({ hours, onClose }: { hours: VenueHours[]; onClose: () => void }) {
+  const [setHours] = useSetHoursMutation();
+  const form = useSchemaForm(hoursFormSchema, { hours });
+  const { control } = form;
+  const week = useWatch({ control, name: 'hours' });
+
+  function setIsOpen(weekday: number, isOpen: boolean) {
+    const saved = [hours[weekday], ...hours].find((day) => day?.open);
+    for (const end of ['open', 'close'] as const) {
+      const time = isOpen ? (saved?.[end] ?? '') : null;
+      form.setValue(`hours.${weekday}.${end}`, time, { shouldDirty: true });
+    }
+  }
+
+  return (
+    <ScheduleDialog
+      title="Opening hours"
+      form={form}
+      onSave={(body) => setHours({ body }).unwrap()}
+      onClose={onClose}
+    >
+      <Text size="sm" tone="muted">
+        A closing time at or before the opening time means after midnight.
+      </Text>
+      {WEEKDAY_NAMES.map((name, weekday) => {
+        const isOpen = week[weekday]?.open !== null;
+        return (
+          <View key={name} className="gap-1 border-t border-outline-100 pt-2">
+            <Switch
+              label={`Open on ${name}`}
+              value={isOpen}
+              onChange={(value) => setIsOpen(weekday, value)}
+            />
+            {isOpen && (
+              <View className="flex-row flex-wrap gap-2">
+                <TimeField
+                  control={control}
+                  name={`hours.${weekday}.open`}
+                  label={`${name} opens`}
+                  className="grow basis-36"
+                />
+                <TimeField
+                  control={control}
+                  name={`hours.${weekday}.close`}
+                  label={`${name} closes`}
+                  className="grow basis-36"
+                />
+              </View>
+            )}
+          </View>
+        );
+      })}
+    </ScheduleDialog>
+  );
+}
