@@ -1,5 +1,6 @@
 import { router, type Href } from 'expo-router';
 import { Fragment } from 'react';
+import { HoursReminder } from '@/components/hours/HoursReminder';
 import { CardRow } from '@/components/layout/CardRow';
 import { Screen } from '@/components/layout/Screen';
 import { SectionTitle } from '@/components/layout/SectionTitle';
@@ -26,6 +27,7 @@ const MENU: Record<string, Entry[]> = {
 export default function ManageScreen() {
   return (
     <Screen title="Manage">
+      <HoursReminder />
       {Object.entries(MENU).map(([section, entries]) => (
         <Fragment key={section}>
           <SectionTitle title={section} />
