@@ -5,6 +5,7 @@ import { claims } from './migrations/0002-claims';
 import { rewards } from './migrations/0003-rewards';
 import { venue } from './migrations/0004-venue';
 import { account } from './migrations/0005-account';
+import { register } from './migrations/0006-register';
 import { DDL, type Statements } from './migrations/ddl';
 import type { Engine, Sql } from './types';
 
@@ -15,6 +16,7 @@ const MIGRATIONS: Record<string, Statements> = {
   '0003-rewards': rewards,
   '0004-venue': venue,
   '0005-account': account,
+  '0006-register': register,
 };
 
 export async function migrate(db: Sql, engine: Engine): Promise<void> {

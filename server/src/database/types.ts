@@ -2,10 +2,16 @@ import type { Kysely } from 'kysely';
 import type { AccountTables } from './tables/account';
 import type { ClaimTables } from './tables/claims';
 import type { MemberTables } from './tables/members';
+import type { RegisterTables } from './tables/register';
 import type { RewardTables } from './tables/rewards';
 import type { VenueTables } from './tables/venue';
 
-export type Tables = MemberTables & ClaimTables & RewardTables & VenueTables & AccountTables;
+export type Tables = MemberTables &
+  ClaimTables &
+  RewardTables &
+  VenueTables &
+  AccountTables &
+  RegisterTables;
 
 /** Where queries run: `db.read`, or the transaction that `db.write` hands out. */
 export type Sql = Kysely<Tables>;

@@ -1,19 +1,18 @@
-// Storing checks, from whichever source, so that each real check is one row.
+// Storing checks, from whichever source, so that each real check is one row. A batch costs the
+// same few queries whatever its size, since on PostgreSQL each is a round trip.
 import type { Check } from '@loyalty/domain/api/check';
-import { addDays, businessDayOf, dayOf, MINUTE_MS, type Day } from '@loyalty/domain/calendar';
-import { canonicalCheckNumber } from '@loyalty/domain/check-number';
+import type { CheckSource } from '@loyalty/domain/check-sources';
 import { keptCents } from '@loyalty/domain/verdict';
 import type { Context } from '../context';
 import { newId } from '../database/ids';
 import { pickColumns, prepared } from '../database/prepared';
-import type { CheckRow, ClaimTables } from '../database/tables/claims';
+import type { CheckRow } from '../database/tables/claims';
 import type { Sql } from '../database/types';
+import { FACT_COLUMNS, factsOf, mergeFacts, type Facts } from './check-merge';
+import { findTwins, type Arrival } from './check-twins';
 import { followRefund } from './crediting';
 import { settleWaitingClaims } from './settling';
 import { writeState } from './state';
-
-/** Ids are compared only within one source. Each file layout is a source of its own. */
-export type CheckSource = 'webhook' | 'toast' | 'square' | 'lookup' | `file:${string}`;
 
 /** These tell us of every change, so what they last said is current. */
 export const isLiveSource = (source: string) => ['webhook', 'toast', 'square'].includes(source);
@@ -21,166 +20,118 @@ export const isLiveSource = (source: string) => ['webhook', 'toast', 'square'].i
 /** In `state`: the time and the source of the latest arrival, with a space between. */
 export const LAST_ARRIVAL = 'lastCheckArrival';
 
-const FACT_COLUMNS = [
-  ...(['number', 'status', 'businessDay', 'openedDay', 'closedDay', 'spendDay'] as const),
-  ...(['openedAt', 'closedAt', 'updatedAt'] as const),
-  ...(['totalCents', 'subtotalCents', 'tipCents', 'refundedCents'] as const),
-];
-type Facts = Pick<CheckRow, (typeof FACT_COLUMNS)[number]>;
+/** Ids are compared only within one source, but Square's notices and files use the same ones. */
+export const idSpaceOf = (source: CheckSource) => (source === 'file:square' ? 'square' : source);
+
+export type StoreCounts = Record<'added' | 'updated' | 'unchanged', number>;
+
 const WRITTEN_COLUMNS = [...FACT_COLUMNS, 'source', 'receivedAt'] as const;
 
-function factsOf({ time }: Context, check: Check): Facts {
-  const [openedAt, updatedAt] = [Date.parse(check.openedAt), Date.parse(check.updatedAt)];
-  const assumedClose = check.status === 'closed' ? updatedAt : null;
-  const closedAt = check.closedAt ? Date.parse(check.closedAt) : assumedClose;
-  const opened = time.local(openedAt);
-  const closed = closedAt === null ? null : time.local(closedAt);
-  return {
-    number: canonicalCheckNumber(check.number),
-    status: check.status,
-    businessDay: businessDayOf(opened),
-    openedDay: dayOf(opened),
-    closedDay: closed && dayOf(closed),
-    spendDay: businessDayOf(closed ?? opened),
-    openedAt,
-    closedAt,
-    updatedAt,
-    totalCents: check.totalCents,
-    subtotalCents: check.subtotalCents ?? null,
-    tipCents: check.tipCents ?? null,
-    refundedCents: check.refundedCents ?? 0,
-  };
-}
+const updateCheck = prepared((sql, check: CheckRow) =>
+  sql.updateTable('checks').set(pickColumns(check, WRITTEN_COLUMNS)).where('id', '=', check.id),
+);
 
-const selectByExternalId = prepared((sql, { externalId }: { externalId: string }) =>
+/** The checks that any source knows by these ids. */
+export const loadByExternalIds = (sql: Sql, externalIds: string[]) =>
   sql
     .selectFrom('checkSources')
     .innerJoin('checks', 'checks.id', 'checkId')
     .selectAll('checks')
-    .select('checkSources.source as knownTo')
-    .where('externalId', '=', externalId),
-);
+    .select(['externalId', 'checkSources.source as idSpace'])
+    .where('externalId', 'in', externalIds)
+    .execute();
 
-const selectUnknownToSource = prepared(
-  (sql, args: { number: string; source: string; from: Day; to: Day }) =>
-    sql
-      .selectFrom('checks')
-      .selectAll()
-      .where('number', '=', args.number)
-      .where((eb) => eb.between('businessDay', args.from, args.to))
-      .where(({ not, exists, selectFrom }) =>
-        not(
-          exists(
-            selectFrom('checkSources')
-              .select('checkId')
-              .whereRef('checkId', '=', 'checks.id')
-              .where('checkSources.source', '=', args.source),
-          ),
-        ),
-      ),
-);
+const haveSameFacts = (a: Facts, b: Facts) =>
+  FACT_COLUMNS.every((column) => a[column] === b[column]);
 
-/** Some sources give no opening time, so a tab that ran past 4 am is known by its closing. */
-const closedTogether = (a: Facts, b: Facts) =>
-  a.totalCents === b.totalCents &&
-  a.closedAt !== null &&
-  b.closedAt !== null &&
-  Math.abs(a.closedAt - b.closedAt) <= 2 * MINUTE_MS;
+/** Applies the arrivals in order, in memory. The checks that they change are by external id. */
+function applyArrivals(arrivals: Arrival[], stored: Map<string, CheckRow>, receivedAt: number) {
+  const counts: StoreCounts = { added: 0, updated: 0, unchanged: 0 };
+  const changed = new Map<string, CheckRow>();
+  for (const { externalId, facts } of arrivals) {
+    const before = changed.get(externalId) ?? stored.get(externalId);
+    const after = before ? mergeFacts(before, facts) : facts;
+    if (before && haveSameFacts(before, after)) {
+      counts.unchanged += 1;
+      continue;
+    }
+    counts[before ? 'updated' : 'added'] += 1;
+    const [id, exposedAt] = [before?.id ?? newId(), before?.exposedAt ?? null];
+    changed.set(externalId, { ...after, id, exposedAt, receivedAt });
+  }
+  return { counts, changed };
+}
 
-/** The same check, as another source told it. */
-async function findTwin(tx: Sql, facts: Facts, source: CheckSource, sameId: CheckRow[]) {
-  const { number, businessDay, spendDay } = facts;
-  const nearby = await selectUnknownToSource(tx, {
-    number,
-    source,
-    from: addDays(businessDay, -1),
-    to: spendDay > businessDay ? spendDay : businessDay,
-  });
-  const sameDay = nearby.filter((check) => check.businessDay === businessDay);
-  return (
-    nearby.find((check) => sameId.some(({ id }) => id === check.id)) ??
-    nearby.find((check) => closedTogether(check, facts)) ??
-    sameDay.find((check) => check.totalCents === facts.totalCents) ??
-    sameDay[0]
+/** Runs once the whole batch is stored, so a claim is never judged on half of it. */
+async function settleClaimsFor(ctx: Context, tx: Sql, checks: CheckRow[]) {
+  const waiting = await tx
+    .selectFrom('claims')
+    .select(['checkNumber', 'visitDate'])
+    .where('checkNumber', 'in', [...new Set(checks.map(({ number }) => number))])
+    .where('waitsUntil', '>', ctx.clock.now())
+    .execute();
+  if (waiting.length === 0) return;
+
+  const awaited = new Set(waiting.map((claim) => `${claim.checkNumber} ${claim.visitDate}`));
+  for (const check of checks) {
+    const visitDates = [null, check.businessDay, check.openedDay, check.closedDay];
+    if (visitDates.some((day) => awaited.has(`${check.number} ${day}`))) {
+      await settleWaitingClaims(ctx, tx, check);
+    }
+  }
+}
+
+async function storeArrivals(ctx: Context, tx: Sql, arrivals: Arrival[], source: CheckSource) {
+  const idSpace = idSpaceOf(source);
+  const links = await loadByExternalIds(
+    tx,
+    arrivals.map(({ externalId }) => externalId),
   );
-}
+  const known = new Map<string, CheckRow>(
+    links.filter((link) => link.idSpace === idSpace).map((link) => [link.externalId, link]),
+  );
+  const strangers = arrivals.filter(({ externalId }) => !known.has(externalId));
+  const twins = await findTwins(tx, strangers, idSpace, links);
+  const stored = new Map([...known, ...twins]);
 
-const PROGRESS = ['open', 'closed', 'voided'];
+  const now = ctx.clock.now();
+  const { counts, changed } = applyArrivals(arrivals, stored, now);
 
-/** The stored facts after a record that is not older than they are. */
-function merge(stored: CheckRow, incoming: Facts): Facts {
-  const opening = stored.openedAt < incoming.openedAt ? stored : incoming;
-  const isSameTotal = stored.totalCents === incoming.totalCents;
-  const merged = {
-    ...incoming,
-    ...pickColumns(opening, ['openedAt', 'openedDay', 'businessDay']),
-    subtotalCents: incoming.subtotalCents ?? (isSameTotal ? stored.subtotalCents : null),
-    tipCents: incoming.tipCents ?? stored.tipCents,
-    // A refund is never undone, and not every source knows of one.
-    refundedCents: Math.max(stored.refundedCents, incoming.refundedCents),
-  };
-  // Records with one timestamp may arrive in any order.
-  const isStepBack =
-    incoming.updatedAt === stored.updatedAt &&
-    PROGRESS.indexOf(incoming.status) < PROGRESS.indexOf(stored.status);
-  return isStepBack ? stored : merged;
-}
+  const added = [...changed].filter(([externalId]) => !stored.has(externalId));
+  if (added.length > 0) {
+    const rows = added.map(([, check]) => check);
+    await tx.insertInto('checks').values(rows).execute();
+  }
+  const newLinks = [...added, ...twins].map(([externalId, { id: checkId }]) => ({
+    externalId,
+    source: idSpace,
+    checkId,
+  }));
+  if (newLinks.length > 0) await tx.insertInto('checkSources').values(newLinks).execute();
 
-const insertCheck = prepared((sql, check: CheckRow) =>
-  sql.insertInto('checks').values(pickColumns(check, ['id', ...WRITTEN_COLUMNS])),
-);
-const updateCheck = prepared((sql, check: CheckRow) =>
-  sql.updateTable('checks').set(pickColumns(check, WRITTEN_COLUMNS)).where('id', '=', check.id),
-);
-const insertSource = prepared((sql, link: ClaimTables['checkSources']) =>
-  sql.insertInto('checkSources').values(pickColumns(link, ['externalId', 'source', 'checkId'])),
-);
-
-export type StoreCounts = Record<'added' | 'updated' | 'unchanged', number>;
-
-async function storeCheck(
-  ctx: Context,
-  tx: Sql,
-  record: Check,
-  source: CheckSource,
-): Promise<keyof StoreCounts> {
-  const facts = factsOf(ctx, record);
-  const arrival = { source, receivedAt: ctx.clock.now() };
-  const externalId = record.id;
-  const sameId = await selectByExternalId(tx, { externalId });
-  const known = sameId.find(({ knownTo }) => knownTo === source);
-  const stored = known ?? (await findTwin(tx, facts, source, sameId));
-
-  if (!stored) {
-    const check = { ...facts, ...arrival, id: newId(), exposedAt: null };
-    await insertCheck(tx, check);
-    await insertSource(tx, { externalId, source, checkId: check.id });
-    await settleWaitingClaims(ctx, tx, check);
-    return 'added';
+  for (const [externalId, check] of changed) {
+    const before = stored.get(externalId);
+    if (!before) continue;
+    await updateCheck(tx, check);
+    if (keptCents(check) < keptCents(before)) await followRefund(ctx, tx, check);
   }
 
-  if (!known) await insertSource(tx, { externalId, source, checkId: stored.id });
-  if (facts.updatedAt < stored.updatedAt) return 'unchanged';
-  const check = { ...stored, ...merge(stored, facts), ...arrival };
-  if (FACT_COLUMNS.every((column) => check[column] === stored[column])) return 'unchanged';
-
-  await updateCheck(tx, check);
-  if (keptCents(check) < keptCents(stored)) await followRefund(ctx, tx, check);
-  await settleWaitingClaims(ctx, tx, check);
-  return 'updated';
+  if (changed.size > 0) {
+    await settleClaimsFor(ctx, tx, [...changed.values()]);
+    await writeState(tx, LAST_ARRIVAL, `${now} ${source}`);
+  }
+  return counts;
 }
 
-/** Stores checks in one commit and settles the claims that were waiting for them. */
-export function storeChecks(
+/** Stores up to 1,000 checks in one commit and settles the claims that were waiting for them. */
+export async function storeChecks(
   ctx: Context,
   { checks, source }: { checks: readonly Check[]; source: CheckSource },
 ): Promise<StoreCounts> {
-  return ctx.db.write(async (tx) => {
-    const counts = { added: 0, updated: 0, unchanged: 0 };
-    for (const check of checks) counts[await storeCheck(ctx, tx, check, source)] += 1;
-    if (counts.added + counts.updated > 0) {
-      await writeState(tx, LAST_ARRIVAL, `${ctx.clock.now()} ${source}`);
-    }
-    return counts;
-  });
+  if (checks.length === 0) return { added: 0, updated: 0, unchanged: 0 };
+  const arrivals = checks.map((check) => ({
+    externalId: check.id,
+    facts: factsOf(ctx.time, check, source),
+  }));
+  return ctx.db.write((tx) => storeArrivals(ctx, tx, arrivals, source));
 }

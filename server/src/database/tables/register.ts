@@ -1,0 +1,20 @@
+import type { CheckImport } from '@loyalty/domain/api/register';
+
+export interface RegisterTables {
+  checkImports: {
+    id: string;
+    fileName: string;
+    /** Null when the command ran it. */
+    managerId: string | null;
+    status: CheckImport['status'];
+    startedAt: number;
+    /** When it last made progress. */
+    touchedAt: number;
+    saved: number;
+    total: number;
+    /** JSON, once it is done. */
+    report: string | null;
+  };
+  /** What Square's exports show as refunded on a payment in one minute since the epoch. */
+  exportedRefunds: { externalId: string; minute: number; cents: number };
+}

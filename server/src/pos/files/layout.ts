@@ -1,0 +1,38 @@
+import type { Check } from '@loyalty/domain/api/check';
+import type { CheckSource } from '@loyalty/domain/check-sources';
+import type { Row } from './row';
+
+/** An `id` is text that must be whole, digit for digit. */
+export type ColumnKind = 'text' | 'id' | 'money' | 'time';
+
+/** A check as a file tells it, with instants as numbers. Its `updatedAt` is its closing. */
+export type FileCheck = Omit<Check, 'openedAt' | 'closedAt' | 'updatedAt'> & {
+  openedAt: number;
+  closedAt?: number;
+  voidedAt?: number;
+};
+
+/** A refund that a file gives as a row of its own. */
+export interface FileRefund {
+  refundOf: string;
+  at: number;
+  cents: number;
+}
+
+/** One register's export: its columns, and how its rows become checks. */
+export interface Layout<Column extends string = string> {
+  source: CheckSource;
+  name: string;
+  /** By header. Letter case, spaces and punctuation other than # do not matter. */
+  columns: Record<Column, ColumnKind>;
+  required: NoInfer<Column>[];
+  /** The register writes 4/10/24 for April 10. */
+  writesMonthFirst?: boolean;
+  /** Rows with the same text here are one check. Otherwise each row is one. */
+  groupBy?: NoInfer<Column>;
+  /** Throws a `RowFault` to skip the rows. */
+  read(row: Row<Column>, group: Row<Column>[]): FileCheck | FileRefund;
+}
+
+export const layout = <Column extends string>(definition: Layout<Column>) =>
+  definition as unknown as Layout;

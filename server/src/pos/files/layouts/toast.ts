@@ -1,0 +1,125 @@
+import { canonicalCheckNumber } from '@loyalty/domain/check-number';
+import { MINUTE_MS } from '@loyalty/domain/calendar';
+import { quote, RowFault } from '../faults';
+import { layout, type Layout } from '../layout';
+
+const PAID = ['captured', 'authorized', 'capture_in_progress'];
+
+/** A row for each attempt to pay. Here `Amount` holds the tax. */
+export const toastPayments = layout({
+  source: 'file:toast-payments',
+  name: 'Toast Payment Details',
+  columns: {
+    'Check Id': 'id',
+    'Check #': 'id',
+    'Payment Id': 'id',
+    Status: 'text',
+    Refunded: 'text',
+    'Order Date': 'time',
+    'Paid Date': 'time',
+    'Void Date': 'time',
+    Amount: 'money',
+    Gratuity: 'money',
+    Tip: 'money',
+    'Refund Amount': 'money',
+  },
+  required: ['Check Id', 'Check #', 'Paid Date', 'Amount', 'Status'],
+  writesMonthFirst: true,
+  groupBy: 'Check Id',
+  read(first, group) {
+    const id = first.identifier('Check Id');
+    // Two exports pasted together repeat payments.
+    const rows = [...new Map(group.map((row) => [row.text('Payment Id') || row, row])).values()];
+    const paid = rows.filter((row) => PAID.includes(row.word('Status')));
+    const voided = rows.filter((row) => row.word('Status') === 'voided');
+    const counted = paid.length > 0 ? paid : voided.slice(-1);
+    if (counted.length === 0) {
+      throw new RowFault(`No payment went through: Status is ${quote(first.text('Status'))}.`);
+    }
+
+    type Payment = typeof first;
+    const sum = (of: (row: Payment) => number | undefined) =>
+      counted.reduce((total, row) => total + (of(row) ?? 0), 0);
+    const latest = (among: Payment[], of: (row: Payment) => number | undefined) =>
+      among.reduce((at, row) => Math.max(at, of(row) ?? 0), 0);
+    const spent = (row: Payment) => row.cents('Amount') + (row.optionalCents('Gratuity') ?? 0);
+
+    const closedAt = latest(counted, (row) => row.time('Paid Date'));
+    return {
+      id,
+      number: first.identifier('Check #'),
+      status: paid.length > 0 ? 'closed' : 'voided',
+      openedAt: first.optionalTime('Order Date') ?? closedAt,
+      closedAt,
+      voidedAt: latest(voided, (row) => row.optionalTime('Void Date') ?? row.time('Paid Date')),
+      totalCents: sum(spent),
+      tipCents: sum((row) => row.optionalCents('Tip')),
+      refundedCents: sum((row) =>
+        row.word('Refunded') === 'full'
+          ? spent(row)
+          : Math.abs(row.optionalCents('Refund Amount') ?? 0),
+      ),
+    };
+  },
+});
+
+const DURATION = 'Duration (Opened to Paid)';
+
+/** A row for each order. Here `Amount` is before tax. Without `Checks`, a split cannot be seen. */
+export const toastOrderTotals = layout({
+  source: 'file:toast-order-totals',
+  name: 'Toast Order Details',
+  columns: {
+    'Order #': 'id',
+    Checks: 'text',
+    Voided: 'text',
+    [DURATION]: 'text',
+    Opened: 'time',
+    Paid: 'time',
+    Closed: 'time',
+    Amount: 'money',
+    Tax: 'money',
+    Gratuity: 'money',
+    Tip: 'money',
+  },
+  required: ['Order #', 'Opened', 'Amount', 'Tax'],
+  writesMonthFirst: true,
+  read(row) {
+    const order = row.identifier('Order #');
+    const number = row.text('Checks') ? row.identifier('Checks') : order;
+    if (/[,;]/.test(number)) {
+      throw new RowFault(
+        `Order ${quote(order)} holds checks ${quote(number)} under one total. Payment Details has each one.`,
+      );
+    }
+
+    const openedAt = row.time('Opened');
+    const paidAt = () => {
+      const duration = row.optionalDuration(DURATION);
+      if (duration !== undefined) return openedAt + duration;
+      const showsPayment = (['Paid', 'Closed', DURATION] as const).some((c) => row.hasColumn(c));
+      return showsPayment ? undefined : openedAt;
+    };
+    const closedAt = row.optionalTime('Paid') ?? row.optionalTime('Closed') ?? paidAt();
+    const isVoid = ['true', 'yes', 'y', '1'].includes(row.word('Voided'));
+    const subtotalCents = row.cents('Amount');
+    return {
+      // Not Order Id, which some exports lack and spreadsheets round.
+      id: `${Math.floor(openedAt / MINUTE_MS)}/${canonicalCheckNumber(order)}`,
+      number,
+      status: isVoid ? 'voided' : closedAt ? 'closed' : 'open',
+      openedAt,
+      closedAt,
+      totalCents:
+        subtotalCents + (row.optionalCents('Tax') ?? 0) + (row.optionalCents('Gratuity') ?? 0),
+      subtotalCents,
+      tipCents: row.optionalCents('Tip'),
+    };
+  },
+});
+
+export const toastOrders: Layout = {
+  ...toastOrderTotals,
+  source: 'file:toast-orders',
+  required: [...toastOrderTotals.required, 'Checks'],
+};

@@ -1,0 +1,100 @@
+// Reads and checks a whole export. It stores nothing, so a refused file changes nothing.
+import { checkSchema, type Check } from '@loyalty/domain/api/check';
+import type { DateOrder, Skip } from '@loyalty/domain/api/register';
+import type { CheckSource } from '@loyalty/domain/check-sources';
+import { isoInstant, type VenueTime } from '../../venue-time';
+import { quote, RowFault } from './faults';
+import { inTurns } from './in-turns';
+import type { FileCheck, FileRefund, Layout } from './layout';
+import { recognise } from './recognise';
+import { Row } from './row';
+import { inferSpelling } from './spelling';
+import { readTable } from './table';
+
+export interface Export {
+  source: CheckSource;
+  checks: (FileCheck & { row: number })[];
+  refunds: (FileRefund & { row: number })[];
+  skips: Skip[];
+}
+
+interface ReadOptions {
+  /** For a file whose dates could be read either way. */
+  dateOrder?: DateOrder;
+  onProgress?: (share: number) => void;
+}
+
+export function toCheck({ openedAt, closedAt, voidedAt = 0, ...check }: FileCheck): Check {
+  return {
+    ...check,
+    openedAt: isoInstant(openedAt),
+    closedAt: closedAt ? isoInstant(closedAt) : null,
+    updatedAt: isoInstant(Math.max(closedAt ?? openedAt, voidedAt)),
+  };
+}
+
+const { id, number, totalCents } = checkSchema.shape;
+
+/** Holds a file to the limits that the API sets on a check. */
+function validate(entry: FileCheck | FileRefund): void {
+  const isRefund = 'refundOf' in entry;
+  const amounts = isRefund
+    ? [entry.cents]
+    : [entry.totalCents, entry.subtotalCents, entry.tipCents, entry.refundedCents];
+  const wrong = amounts.find((cents) => cents && !totalCents.safeParse(cents).success);
+  if (wrong) throw new RowFault(wrong < 0 ? 'An amount is negative.' : 'An amount is too large.');
+  if (!isRefund && !number.safeParse(entry.number).success) {
+    throw new RowFault(`${quote(entry.number)} is not a check number.`);
+  }
+  if (!id.safeParse(isRefund ? entry.refundOf : entry.id).success) {
+    throw new RowFault('Its id cannot be read.');
+  }
+}
+
+async function groupRows(rows: Iterable<Row>, { groupBy }: Layout) {
+  const groups = new Map<unknown, [Row, ...Row[]]>();
+  await inTurns(rows, (row) => {
+    const key = (groupBy && row.cell(groupBy)) || row.number;
+    const group = groups.get(key);
+    if (group) group.push(row);
+    else groups.set(key, [row]);
+  });
+  return groups;
+}
+
+export async function readExport(
+  bytes: Buffer,
+  venueTime: VenueTime,
+  { dateOrder, onProgress }: ReadOptions = {},
+): Promise<Export> {
+  const header = recognise(bytes);
+  const { layout } = header;
+  const table = await readTable(bytes, header, onProgress);
+  const spelling = {
+    ...(await inferSpelling(table, layout, dateOrder)),
+    venueTime,
+    positions: new Map(table.columns.map((column, at) => [column, at])),
+  };
+  const rows = table.rows.splice(0).map((row) => new Row(row.number, row.cells, spelling));
+
+  const { skips } = table;
+  const checks = new Map<string, Export['checks'][number]>();
+  const refunds: Export['refunds'] = [];
+  await inTurns((await groupRows(rows, layout)).values(), (group) => {
+    const [first] = group;
+    try {
+      const entry = Object.assign(layout.read(first, group), { row: first.number });
+      validate(entry);
+      if ('refundOf' in entry) return void refunds.push(entry);
+      const earlier = checks.get(entry.id);
+      if (earlier) {
+        throw new RowFault(`Check ${quote(entry.number)} of that day is in row ${earlier.row}.`);
+      }
+      checks.set(entry.id, entry);
+    } catch (fault) {
+      if (!(fault instanceof RowFault)) throw fault;
+      for (const row of group) skips.push({ row: row.number, reason: fault.reason });
+    }
+  });
+  return { source: layout.source, checks: [...checks.values()], refunds, skips };
+}

@@ -1,0 +1,99 @@
+import type { DateOrder } from '@loyalty/domain/api/register';
+import type { VenueTime } from '../../venue-time';
+import { readCents, type DecimalMark } from './amounts';
+import { quote, RowFault } from './faults';
+import { readDuration, readInstant } from './times';
+
+/** What holds for a whole file. */
+export interface Spelling {
+  dateOrder: DateOrder;
+  decimalMark: DecimalMark;
+  venueTime: VenueTime;
+  /** Where each column that the file has sits among a row's cells. */
+  positions: Map<string, number>;
+}
+
+/** How spreadsheets and data tools spell an empty cell. */
+const BLANK = /^(?:|#?n\/a|nan|nat|null|none|-+|—)$/i;
+// Far longer than any date or amount. Refusing it first keeps the patterns quick.
+const LONGEST_VALUE = 200;
+
+export const cleanCell = (cell: string): string =>
+  cell
+    .slice(0, LONGEST_VALUE + 1)
+    .replace(/[\u200b-\u200f\ufeff]/g, '')
+    .trim()
+    // Both are ways to make a spreadsheet keep digits as text.
+    .replace(/^="(.*)"$|^'(?=\d)/, '$1');
+
+/** One row's cells, read by column name. What cannot be read throws a `RowFault`. */
+export class Row<Column extends string = string> {
+  constructor(
+    /** As a spreadsheet counts rows. */
+    readonly number: number,
+    private readonly cells: string[],
+    private readonly spelling: Spelling,
+  ) {}
+
+  hasColumn(column: Column): boolean {
+    return this.spelling.positions.has(column);
+  }
+
+  cell(column: Column): string {
+    return this.cells[this.spelling.positions.get(column) ?? -1] ?? '';
+  }
+
+  text(column: Column): string {
+    const cell = this.cell(column);
+    if (cell.length > LONGEST_VALUE) throw new RowFault(`${column} is too long.`);
+    return BLANK.test(cell) ? '' : cell;
+  }
+
+  /** A status or a flag, in lower case. */
+  word(column: Column): string {
+    return this.text(column).toLowerCase();
+  }
+
+  #read<Value>(column: Column, kind: string, read: (cell: string) => Value | undefined): Value {
+    const cell = this.text(column);
+    if (!cell) throw new RowFault(`${column} is blank.`);
+    const value = read(cell);
+    if (value === undefined) throw new RowFault(`${column} ${quote(cell)} is not ${kind}.`);
+    return value;
+  }
+
+  /** A check's number or id, which a spreadsheet may have saved as 1,042 or 42.0. */
+  identifier(column: Column): string {
+    return this.#read(column, 'an id', (cell) =>
+      cell.replace(/^([\d,]+)[.,]00?$/, '$1').replace(/^(\d\d?),(\d{3})$/, '$1$2'),
+    );
+  }
+
+  cents(column: Column): number {
+    return this.#read(column, 'an amount', (cell) => readCents(cell, this.spelling.decimalMark));
+  }
+
+  optionalCents(column: Column): number | undefined {
+    return this.text(column) ? this.cents(column) : undefined;
+  }
+
+  /** Some exports give the time of day, and its zone, in columns of their own. */
+  time(column: Column, timeOfDay = '', wallClock = this.spelling.venueTime): number {
+    return this.#read(column, 'a date and time', (cell) => {
+      const text = timeOfDay ? `${cell.replace(/[ T]0?0:00.*$/, '')} ${timeOfDay}` : cell;
+      return readInstant(text, this.spelling.dateOrder, wallClock);
+    });
+  }
+
+  optionalTime(column: Column): number | undefined {
+    return this.text(column) ? this.time(column) : undefined;
+  }
+
+  optionalDuration(column: Column): number | undefined {
+    return this.text(column) ? this.#read(column, 'a duration', readDuration) : undefined;
+  }
+
+  businessDay(at: number): string {
+    return this.spelling.venueTime.businessDay(at);
+  }
+}

@@ -1,0 +1,88 @@
+// From a file's bytes to the cells that its layout needs.
+import { Readable } from 'node:stream';
+import { setImmediate as nextTurn } from 'node:timers/promises';
+import { EXPORT_TOO_LARGE, MAX_EXPORT_ROWS, type Skip } from '@loyalty/domain/api/register';
+import { CsvError, parse } from 'csv-parse';
+import { finished } from 'node:stream/promises';
+import { Refusal } from '../../errors';
+import { refuseFile } from './faults';
+import { CSV_OPTIONS, headerKey, type Header } from './recognise';
+import { cleanCell } from './row';
+
+/** Parsed in a few milliseconds, after which the server gets a turn. */
+const SLICE_BYTES = 32 * 1024;
+const MAX_ROW_BYTES = 64 * 1024;
+/** For the header and a title above it. */
+const SPARE_LINES = 50;
+
+export const tooLarge = () => new Refusal(413, 'too_large', EXPORT_TOO_LARGE);
+
+export interface Table {
+  /** The layout's columns that the file has, in the order of each row's cells. */
+  columns: string[];
+  rows: { number: number; cells: string[] }[];
+  skips: Skip[];
+}
+
+function hasTooManyLines(bytes: Buffer): boolean {
+  const ending = bytes.includes('\n') ? 0x0a : 0x0d;
+  let at = -1;
+  for (let lines = 0; lines <= MAX_EXPORT_ROWS + SPARE_LINES; lines += 1) {
+    at = bytes.indexOf(ending, at + 1);
+    if (at < 0) return false;
+  }
+  return true;
+}
+
+async function* inSlices(bytes: Buffer, onProgress?: (share: number) => void) {
+  for (let start = 0; start < bytes.length; start += SLICE_BYTES) {
+    onProgress?.(start / bytes.length);
+    yield bytes.subarray(start, start + SLICE_BYTES);
+    await nextTurn();
+  }
+}
+
+export async function readTable(
+  bytes: Buffer,
+  { layout, delimiter, keys, row: headerRow }: Header,
+  onProgress?: (share: number) => void,
+): Promise<Table> {
+  if (hasTooManyLines(bytes)) throw tooLarge();
+
+  const columns = Object.keys(layout.columns).filter((name) => keys.includes(headerKey(name)));
+  const positions = columns.map((name) => keys.indexOf(headerKey(name)));
+  const repeated = columns.find((name, at) => keys.lastIndexOf(headerKey(name)) !== positions[at]);
+  if (repeated) throw refuseFile(`Two columns are named "${repeated}". Remove one of them.`);
+
+  const table: Table = { columns, rows: [], skips: [] };
+  const isHeaderAgain = (cells: string[]) =>
+    cells.every((cell, at) => headerKey(cell) === headerKey(columns[at] ?? ''));
+  const isFilled = (cell: string) => cell.trim() !== '';
+  let number = 0;
+
+  function take(record: string[]) {
+    number += 1;
+    if (number <= headerRow || !record.some(isFilled)) return;
+    if (table.rows.length + table.skips.length >= MAX_EXPORT_ROWS) throw tooLarge();
+    const cells = positions.map((position) => cleanCell(record[position] ?? ''));
+    if (record.slice(keys.length).some(isFilled)) {
+      const reason =
+        'It has more cells than the header. A cell that holds a separator needs quotes.';
+      table.skips.push({ row: number, reason });
+    } else if (!isHeaderAgain(cells)) table.rows.push({ number, cells });
+  }
+
+  const parser = parse({
+    ...CSV_OPTIONS,
+    delimiter,
+    max_record_size: MAX_ROW_BYTES,
+    on_record: take as never,
+  });
+  try {
+    await finished(Readable.from(inSlices(bytes, onProgress)).pipe(parser).resume());
+  } catch (error) {
+    if (!(error instanceof CsvError)) throw error;
+    throw refuseFile(`Row ${number + 1} is too long, or opens a quotation mark that never closes.`);
+  }
+  return table;
+}

@@ -1,0 +1,72 @@
+import { MAX_EXPORT_BYTES, registerRoutes } from '@loyalty/domain/api/register';
+import { conflict, notFound } from '../errors';
+import { readExport } from '../pos/files/read-export';
+import { tooLarge } from '../pos/files/table';
+import { findImport, startImport } from '../services/check-import';
+import { handle, type RouteGroup } from './handle';
+
+/** A file of up to this many checks is answered with its report, and a longer one as it runs. */
+const AWAITED_CHECKS = 1000;
+
+export const serveImports: RouteGroup = (app, ctx) => {
+  handle(app, registerRoutes.latestImport, async () => ({ latest: await findImport(ctx) }));
+
+  // One at a time, since each is held in memory.
+  let running: Promise<unknown> | undefined;
+  const closing = new AbortController();
+  app.addHook('onClose', async () => {
+    closing.abort();
+    await running;
+  });
+
+  app.register(async (scope) => {
+    scope.removeAllContentTypeParsers();
+    scope.addContentTypeParser('*', { parseAs: 'buffer' }, (_, bytes, done) => done(null, bytes));
+
+    handle(
+      scope,
+      registerRoutes.startImport,
+      async ({ caller, query: { fileName, dateOrder }, request }) => {
+        if (running) {
+          throw conflict(
+            'import_running',
+            'Another file is being imported. Try again when it ends.',
+          );
+        }
+        const bytes = (request.body as Buffer | undefined) ?? Buffer.alloc(0);
+        const starting = readExport(bytes, ctx.time, { dateOrder }).then(async (file) => ({
+          isShort: file.checks.length <= AWAITED_CHECKS,
+          ...(await startImport(ctx, file, {
+            fileName,
+            managerId: caller.id,
+            signal: closing.signal,
+          })),
+        }));
+        const ended = starting
+          .then(
+            ({ finished }) => finished,
+            // A refusal is the request's to answer.
+            () => undefined,
+          )
+          .catch((err: unknown) => ctx.log.warn({ err }, 'An import was interrupted'))
+          .finally(() => (running = undefined));
+        running = ended;
+
+        const { id, isShort } = await starting.catch(async (error: unknown) => {
+          await ended;
+          throw error;
+        });
+        if (isShort) await ended;
+        const started = await findImport(ctx, id);
+        if (!started) throw notFound('import');
+        return started;
+      },
+      {
+        bodyLimit: MAX_EXPORT_BYTES,
+        async preParsing({ headers }) {
+          if (Number(headers['content-length']) > MAX_EXPORT_BYTES) throw tooLarge();
+        },
+      },
+    );
+  });
+};

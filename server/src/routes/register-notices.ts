@@ -1,0 +1,39 @@
+import { registerRoutes } from '@loyalty/domain/api/register';
+import { isFromSquare, squareNotice } from '../pos/live/square';
+import { isFromToast, toastNotice } from '../pos/live/toast';
+import { storeChecks } from '../services/check';
+import { handle, type RouteGroup } from './handle';
+import { badSignature, notSetUp, withSignedBody } from './signed';
+
+export const serveNotices: RouteGroup = (app, ctx) => {
+  const {
+    TOAST_WEBHOOK_SECRET: toastSecret,
+    SQUARE_SIGNATURE_KEY: squareKey,
+    SQUARE_NOTIFICATION_URL: squareUrl,
+  } = ctx.settings;
+
+  withSignedBody(
+    app,
+    (body, { headers }) => {
+      if (!toastSecret) throw notSetUp('TOAST_WEBHOOK_SECRET');
+      if (!isFromToast(body, headers['toast-signature'], toastSecret)) throw badSignature();
+    },
+    (scope) =>
+      handle(scope, { ...registerRoutes.toastNotice, body: toastNotice }, ({ body }) =>
+        storeChecks(ctx, { checks: body, source: 'toast' }),
+      ),
+  );
+
+  withSignedBody(
+    app,
+    (body, { headers }) => {
+      if (!squareKey || !squareUrl) throw notSetUp('SQUARE_SIGNATURE_KEY');
+      const signature = headers['x-square-hmacsha256-signature'];
+      if (!isFromSquare(body, signature, squareKey, squareUrl)) throw badSignature();
+    },
+    (scope) =>
+      handle(scope, { ...registerRoutes.squareNotice, body: squareNotice }, ({ body }) =>
+        storeChecks(ctx, { checks: body, source: 'square' }),
+      ),
+  );
+};

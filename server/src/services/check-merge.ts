@@ -1,0 +1,92 @@
+// What a stored check becomes when another record of it arrives.
+import type { Check } from '@loyalty/domain/api/check';
+import { businessDayOf, dayOf, MINUTE_MS } from '@loyalty/domain/calendar';
+import { canonicalCheckNumber } from '@loyalty/domain/check-number';
+import { isFileSource, type CheckSource } from '@loyalty/domain/check-sources';
+import { pickColumns } from '../database/prepared';
+import type { CheckRow } from '../database/tables/claims';
+import type { VenueTime } from '../venue-time';
+
+export const FACT_COLUMNS = [
+  ...(['number', 'status', 'businessDay', 'openedDay', 'closedDay', 'spendDay'] as const),
+  ...(['openedAt', 'closedAt', 'updatedAt'] as const),
+  ...(['totalCents', 'subtotalCents', 'tipCents', 'refundedCents'] as const),
+];
+export type Facts = Pick<CheckRow, (typeof FACT_COLUMNS)[number] | 'source'>;
+
+/** Files cut times to the minute, and some add a duration to such a time. */
+export const FILE_PRECISION_MS = 2 * MINUTE_MS;
+
+/** Its row is a whole order, which may be several checks that other sources know one by one. */
+const ORDER_TOTALS: CheckSource = 'file:toast-order-totals';
+/** Its voids are of payments, and the check can be paid again. Any other file's void is final. */
+const PAYMENTS: CheckSource = 'file:toast-payments';
+
+const PROGRESS = ['open', 'closed', 'voided'];
+
+export function factsOf(time: VenueTime, check: Check, source: CheckSource): Facts {
+  const updatedAt = Date.parse(check.updatedAt);
+  const assumedClose = check.status === 'closed' ? updatedAt : null;
+  const closedAt = check.closedAt ? Date.parse(check.closedAt) : assumedClose;
+  // An order for later "opens" when it is due, but its receipt is printed when it is paid.
+  const openedAt = Math.min(Date.parse(check.openedAt), closedAt ?? Infinity);
+  const opened = time.local(openedAt);
+  const closed = closedAt === null ? null : time.local(closedAt);
+  return {
+    source,
+    number: canonicalCheckNumber(check.number),
+    status: check.status,
+    businessDay: businessDayOf(opened),
+    openedDay: dayOf(opened),
+    closedDay: closed && dayOf(closed),
+    spendDay: businessDayOf(closed ?? opened),
+    openedAt,
+    closedAt,
+    updatedAt,
+    totalCents: check.totalCents,
+    subtotalCents: check.subtotalCents ?? null,
+    tipCents: check.tipCents ?? null,
+    refundedCents: check.refundedCents ?? 0,
+  };
+}
+
+/** Whether the incoming record is the better account of the check. */
+function supersedes(incoming: Facts, stored: Facts): boolean {
+  const isFile = isFileSource(incoming.source);
+  const isSameSource = incoming.source === stored.source;
+  const step = PROGRESS.indexOf(incoming.status) - PROGRESS.indexOf(stored.status);
+
+  if (isFile && step < 0 && stored.source !== PAYMENTS) return false;
+  if (!isSameSource) {
+    if (stored.source === ORDER_TOTALS && step >= 0) return true;
+    if (incoming.source === ORDER_TOTALS && incoming.totalCents !== stored.totalCents) return false;
+  }
+
+  const lead = incoming.updatedAt - stored.updatedAt;
+  const isRough = !isSameSource && (isFile || isFileSource(stored.source));
+  if (Math.abs(lead) > (isRough ? FILE_PRECISION_MS : 0)) return lead > 0;
+  // Records of one moment may arrive in any order.
+  return step === 0 ? isSameSource || !isFile : step > 0;
+}
+
+export function mergeFacts(stored: Facts, incoming: Facts): Facts {
+  // A refund is never undone, and not every source knows of one.
+  const refundedCents = Math.max(stored.refundedCents, incoming.refundedCents);
+
+  if (supersedes(incoming, stored)) {
+    const opening = stored.openedAt < incoming.openedAt ? stored : incoming;
+    const isSameTotal = stored.totalCents === incoming.totalCents;
+    return {
+      ...incoming,
+      ...pickColumns(opening, ['openedAt', 'openedDay', 'businessDay']),
+      subtotalCents: incoming.subtotalCents ?? (isSameTotal ? stored.subtotalCents : null),
+      tipCents: incoming.tipCents ?? stored.tipCents,
+      refundedCents,
+    };
+  }
+  if (!isFileSource(incoming.source)) return stored;
+
+  // A row is dated by its closing, so a refund or void that came later looks old but is news.
+  const isVoid = incoming.status === 'voided' && incoming.source !== PAYMENTS;
+  return { ...stored, refundedCents, status: isVoid ? 'voided' : stored.status };
+}
