@@ -1,10 +1,18 @@
 import { registerRoutes } from '@loyalty/domain/api/register';
-import { api, query } from './api';
+import { venueRoutes } from '@loyalty/domain/api/venue';
+import { api, mutation, query } from './api';
 
-export const registerApi = api.enhanceEndpoints({ addTagTypes: ['Register'] }).injectEndpoints({
-  endpoints: (build) => ({
-    registerStatus: query(build, registerRoutes.status, { providesTags: ['Register'] }),
-  }),
-});
+export const registerApi = api
+  .enhanceEndpoints({ addTagTypes: ['Register', 'Venue'] })
+  .injectEndpoints({
+    endpoints: (build) => ({
+      registerStatus: query(build, registerRoutes.status, { providesTags: ['Register'] }),
+      latestImport: query(build, registerRoutes.latestImport),
+      setReceiptSettings: mutation(build, venueRoutes.setReceiptSettings, {
+        invalidatesTags: ['Venue'],
+      }),
+    }),
+  });
 
-export const { useRegisterStatusQuery } = registerApi;
+export const { useRegisterStatusQuery, useLatestImportQuery, useSetReceiptSettingsMutation } =
+  registerApi;

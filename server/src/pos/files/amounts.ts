@@ -3,6 +3,7 @@ export type DecimalMark = '.' | ',';
 
 const CURRENCY_AND_SPACE = /USD?|[$€£'’\s]/gi;
 const SIGNED = /^\((.*)\)$|^[-−–](.*)$|^(.*)-$/;
+const SCIENTIFIC = /^-?\d(?:[.,]\d+)?E[+-]\d\d$/i;
 const NUMBER = {
   '.': /^\+?(\d{1,3}(?:,\d{3})+|\d*)(?:\.(\d*))?$/,
   ',': /^\+?(\d{1,3}(?:\.\d{3})+|\d*)(?:,(\d*))?$/,
@@ -23,6 +24,7 @@ export function readCents(cell: string, fileMark: DecimalMark): number | undefin
   const bare = cell.replace(CURRENCY_AND_SPACE, '');
   // The accounting format's zero.
   if (bare === '-') return 0;
+  if (SCIENTIFIC.test(bare)) return Math.round(Number(bare.replace(',', '.')) * 100);
   const negative = SIGNED.exec(bare)?.slice(1).join('');
   const [, whole = '', fraction = ''] =
     NUMBER[decimalMarkOf(cell) ?? fileMark].exec(negative ?? bare) ?? [];

@@ -14,13 +14,14 @@ export interface Spelling {
 }
 
 /** How spreadsheets and data tools spell an empty cell. */
-const BLANK = /^(?:|#?n\/a|nan|nat|null|none|-+|—)$/i;
+const BLANK = /^(?:|n\/?a|nan|nat|null|none|-+|—)$/i;
 // Far longer than any date or amount. Refusing it first keeps the patterns quick.
 const LONGEST_VALUE = 200;
 
 export const cleanCell = (cell: string): string =>
   cell
     .slice(0, LONGEST_VALUE + 1)
+    .normalize('NFKC')
     .replace(/[\u200b-\u200f\ufeff]/g, '')
     .trim()
     // Both are ways to make a spreadsheet keep digits as text.

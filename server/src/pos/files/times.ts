@@ -31,8 +31,9 @@ export function dateOrderClue(cell: string): DateOrder | 'either' | 'american' |
   if (!separator || a === b || Math.min(a, b) > 12 || Math.max(a, b) > 31) return undefined;
   if (a > 12) return 'day-first';
   if (b > 12) return 'month-first';
-  const isUnpadded = first.length + second.length < 4;
-  return separator === '/' && (isUnpadded || /[ap]m/i.test(cell)) ? 'american' : 'either';
+  // Spreadsheets that put the day first pad with zeros, or use other separators.
+  if (separator !== '/' || first.startsWith('0') || second.startsWith('0')) return 'either';
+  return Math.min(a, b) < 10 || /[ap]m/i.test(cell) ? 'american' : 'either';
 }
 
 const monthNumber = (name = '') =>

@@ -42,7 +42,7 @@ export const squareTransactions = layout({
       throw new RowFault('Several payments share this row, and it does not say how much each was.');
     }
     const at = row.time('Date', row.text('Time'), ZONES.get(row.word('Time Zone')));
-    const tipCents = row.optionalCents('Tip') ?? 0;
+    const tipCents = row.cents('Tip');
     const totalCents = row.cents('Total Collected') - tipCents;
 
     const event = row.word('Event Type') || (totalCents < 0 ? 'refund' : 'payment');

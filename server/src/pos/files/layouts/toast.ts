@@ -1,9 +1,9 @@
 import { canonicalCheckNumber } from '@loyalty/domain/check-number';
-import { MINUTE_MS } from '@loyalty/domain/calendar';
 import { quote, RowFault } from '../faults';
 import { layout, type Layout } from '../layout';
 
 const PAID = ['captured', 'authorized', 'capture_in_progress'];
+const UNPAID = /^(?:voided|denied|cancel|error|open|processing)/;
 
 /** A row for each attempt to pay. Here `Amount` holds the tax. */
 export const toastPayments = layout({
@@ -27,17 +27,20 @@ export const toastPayments = layout({
   writesMonthFirst: true,
   groupBy: 'Check Id',
   read(first, group) {
+    type Payment = typeof first;
     const id = first.identifier('Check Id');
     // Two exports pasted together repeat payments.
     const rows = [...new Map(group.map((row) => [row.text('Payment Id') || row, row])).values()];
-    const paid = rows.filter((row) => PAID.includes(row.word('Status')));
+    const isPaid = (row: Payment) => PAID.includes(row.word('Status'));
+    const paid = rows.filter(isPaid);
+    const odd = rows.find((row) => !isPaid(row) && !UNPAID.test(row.word('Status')));
+    if (odd) throw new RowFault(`Status ${quote(odd.text('Status'))} is not one of Toast's.`);
     const voided = rows.filter((row) => row.word('Status') === 'voided');
     const counted = paid.length > 0 ? paid : voided.slice(-1);
     if (counted.length === 0) {
       throw new RowFault(`No payment went through: Status is ${quote(first.text('Status'))}.`);
     }
 
-    type Payment = typeof first;
     const sum = (of: (row: Payment) => number | undefined) =>
       counted.reduce((total, row) => total + (of(row) ?? 0), 0);
     const latest = (among: Payment[], of: (row: Payment) => number | undefined) =>
@@ -105,13 +108,12 @@ export const toastOrderTotals = layout({
     const subtotalCents = row.cents('Amount');
     return {
       // Not Order Id, which some exports lack and spreadsheets round.
-      id: `${Math.floor(openedAt / MINUTE_MS)}/${canonicalCheckNumber(order)}`,
+      id: `${row.businessDay(openedAt)}/${canonicalCheckNumber(order)}`,
       number,
       status: isVoid ? 'voided' : closedAt ? 'closed' : 'open',
       openedAt,
       closedAt,
-      totalCents:
-        subtotalCents + (row.optionalCents('Tax') ?? 0) + (row.optionalCents('Gratuity') ?? 0),
+      totalCents: subtotalCents + row.cents('Tax') + (row.optionalCents('Gratuity') ?? 0),
       subtotalCents,
       tipCents: row.optionalCents('Tip'),
     };

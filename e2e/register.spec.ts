@@ -1,0 +1,82 @@
+import type { Page } from '@playwright/test';
+import { fixture, longFile } from '../server/test/support/register';
+import { button, expect, expectAccessible, field, screenshot, test, text } from './support';
+
+async function importFile(page: Page, name: string, content: string) {
+  const choosing = page.waitForEvent('filechooser');
+  await button(page, 'Choose a file').click();
+  await (await choosing).setFiles({ name, mimeType: 'text/csv', buffer: Buffer.from(content) });
+}
+
+test("a manager imports a file, and a member's pending claim turns to credited", async ({
+  venue,
+  open,
+  newPhone,
+}) => {
+  const member = await venue.member();
+  const check = { number: '12', totalCents: 5550 };
+  const { body: claim } = await member.claim(check, { visitDate: '2027-03-02' });
+  const phone = await newPhone();
+  await phone.clock.install();
+  await open(member, `/claim/${claim.id}`, phone);
+  await expect(text(phone, /has not sent us this check yet/)).toBeVisible();
+
+  const manager = await venue.member({ role: 'manager', name: 'Sam Okafor' });
+  const page = await open(manager, '/manage/register');
+  await expect(text(page, 'No check has arrived yet')).toBeVisible();
+  await screenshot(page, 'register-empty');
+
+  await importFile(page, 'PaymentDetails.csv', fixture('toast-payments'));
+  await expect(text(page, '4 added')).toBeVisible();
+  await expect(text(page, /3 closed checks, \$1,459\.52 without tips/)).toBeVisible();
+  await expect(text(page, /^Row 8: No payment went through/)).toBeVisible();
+  await expect(text(page, /^Last check .* from a Toast Payment Details file/)).toBeVisible();
+  await screenshot(page, 'register-report');
+  await expectAccessible(page);
+
+  // The member does nothing: the screen asks again every 30 seconds.
+  await phone.clock.fastForward(30_000);
+  await expect(text(phone, '+565')).toBeVisible();
+});
+
+test('a wrong file is explained, doubtful dates are asked about, a long file shows progress', async ({
+  venue,
+  open,
+}) => {
+  const page = await open(await venue.member({ role: 'manager' }), '/manage/register');
+  await importFile(page, 'CheckDetails.csv', 'Opened Date,Check Id,Check #,Total\n');
+  await expect(text(page, /Export Payment Details instead/)).toBeVisible();
+  await screenshot(page, 'register-refused');
+
+  const unnumbered = '\n,2027-03-02 19:00,1.00'.repeat(7);
+  await importFile(page, 'March.csv', `${longFile(30_000)}${unnumbered}\nA,02/03/2027 19:00,1.00`);
+  await expect(text(page, 'How does this file write dates?')).toBeVisible();
+  await screenshot(page, 'register-dates');
+  await expectAccessible(page);
+
+  await button(page, 'Day first').click();
+  await expect(text(page, /^Saved [\d,]+ of 30,001 checks/)).toBeVisible({ timeout: 30_000 });
+  await screenshot(page, 'register-progress');
+  await page.reload();
+  await expect(text(page, '30,001 added')).toBeVisible({ timeout: 60_000 });
+  await button(page, 'Show more skipped rows').click();
+  await expect(text(page, /^Row \d+: check number is blank\.$/)).toHaveCount(7);
+});
+
+test('a silent register is flagged in opening hours, and the check label is kept', async ({
+  venue,
+  open,
+}) => {
+  await venue.ringUp();
+  await venue.advance(2 * 60 * 60_000);
+  const page = await open(await venue.member({ role: 'manager' }), '/manage/register');
+  await expect(text(page, 'No checks for over an hour')).toBeVisible();
+  await screenshot(page, 'register-quiet');
+
+  await button(page, /Check number label/).click();
+  await field(page, 'Printed before the number').fill('Ticket');
+  await screenshot(page, 'register-label');
+  await button(page, 'Save').click();
+  await expect(text(page, 'The scanner looks for “Ticket” first.')).toBeVisible();
+  expect((await venue.stranger.get('/venue')).body.checkLabel).toBe('Ticket');
+});

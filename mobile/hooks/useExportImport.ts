@@ -1,0 +1,52 @@
+import { EXPORT_TOO_LARGE, MAX_EXPORT_BYTES, type DateOrder } from '@loyalty/domain/api/register';
+import { useEffect, useState } from 'react';
+import { POINTS_TAGS } from '@/services/api';
+import { pickExport, uploadExport, type ExportFile } from '@/services/export-file';
+import { failureOf } from '@/services/failure';
+import { registerApi, useLatestImportQuery } from '@/services/register';
+import { useAppDispatch } from './useStore';
+
+const POLL_MS = 700;
+
+/** A file on its way to the server, or turned down. Once it is accepted, the server has its state. */
+export interface Attempt {
+  file: ExportFile;
+  sentShare: number;
+  refusal?: { code: string; message: string };
+}
+
+export function useExportImport() {
+  const dispatch = useAppDispatch();
+  const [attempt, setAttempt] = useState<Attempt>();
+  const latest = registerApi.endpoints.latestImport.useQueryState().data?.latest;
+  const isRunning = latest?.status === 'running';
+  const query = useLatestImportQuery(undefined, { pollingInterval: isRunning ? POLL_MS : 0 });
+
+  const endedId = isRunning ? undefined : latest?.id;
+  useEffect(() => {
+    if (endedId) dispatch(registerApi.util.invalidateTags(['Register', ...POINTS_TAGS]));
+  }, [dispatch, endedId]);
+
+  async function send(file: ExportFile, dateOrder?: DateOrder) {
+    const refuse = (refusal: Attempt['refusal']) => setAttempt({ file, sentShare: 0, refusal });
+    if ((file.size ?? 0) > MAX_EXPORT_BYTES) {
+      return refuse({ code: 'too_large', message: EXPORT_TOO_LARGE });
+    }
+    setAttempt({ file, sentShare: 0 });
+    const onProgress = (sentShare: number) => setAttempt((now) => now && { ...now, sentShare });
+    try {
+      await dispatch(uploadExport({ file, dateOrder, onProgress }));
+      setAttempt(undefined);
+    } catch (error) {
+      refuse(failureOf(error));
+    }
+  }
+
+  async function choose() {
+    const file = await pickExport();
+    if (file) await send(file);
+  }
+
+  const isBusy = isRunning || (!!attempt && !attempt.refusal);
+  return { query, attempt, isBusy, choose, send };
+}

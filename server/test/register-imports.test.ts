@@ -1,0 +1,273 @@
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { describe, expect, test } from 'vitest';
+import { readExport } from '../src/pos/files/read-export';
+import { startImport } from '../src/services/check-import';
+import {
+  fixture,
+  longFile,
+  REGISTER_SETTINGS,
+  sendSquare,
+  sendToast,
+  squareNotice,
+  toastCheck,
+  toastNotice,
+  upload,
+  usd,
+} from './support/register';
+import { sharedData } from './support/shared-data';
+import { startVenue } from './support/venue';
+
+async function setUp() {
+  const venue = await startVenue(REGISTER_SETTINGS);
+  const [member, manager] = [await venue.member(), await venue.member({ role: 'manager' })];
+  const { read } = venue.ctx.db;
+  return {
+    venue,
+    member,
+    manager,
+    load: async (file: string) => (await upload(manager, file)).body.report,
+    latest: async () => (await manager.get('/manage/register/imports/latest')).body.latest,
+    claim: async (number: string, totalCents: number, visitDate?: string) =>
+      (await member.claim({ number, totalCents }, { visitDate })).body,
+    numbered: (number: string) =>
+      read.selectFrom('checks').selectAll().where('number', '=', number).orderBy('id').execute(),
+    reviews: async () =>
+      (await read.selectFrom('claims').select('review').execute()).map(({ review }) => review),
+  };
+}
+
+const payments = fixture('toast-payments');
+const plain = (...rows: string[]) => ['check number,closed at,total,status', ...rows].join('\n');
+
+test('an import reports what it did, settles waiting claims, and is harmless twice', async () => {
+  const { member, manager, load, claim, latest } = await setUp();
+  expect(await latest()).toBeNull();
+  expect((await claim('12', 5550, '2027-03-02')).status).toBe('pending');
+  expect((await upload(member, payments)).status).toBe(403);
+
+  const { body } = await upload(manager, payments, '?fileName=March.csv');
+  expect(body).toMatchObject({ status: 'done', fileName: 'March.csv', managerName: manager.name });
+  expect(body.report).toEqual({
+    source: 'file:toast-payments',
+    ...{ added: 4, updated: 0, unchanged: 0, closed: 3, open: 0, voided: 1 },
+    ...{ totalCents: 145_952, refundedCents: 4900 },
+    days: { first: '2027-03-02', last: '2027-03-02' },
+    skipped: 1,
+    skips: [{ row: 8, reason: expect.any(String) }],
+  });
+  expect(await latest()).toEqual(body);
+  expect((await member.me()).balance).toBe(565);
+
+  expect(await load(payments)).toMatchObject({ added: 0, updated: 0, unchanged: 4 });
+  expect((await member.me()).balance).toBe(565);
+});
+
+test('a refused file changes nothing, even where its fault is in the last row', async () => {
+  const { manager, latest, numbered } = await setUp();
+  const doubtful = `${longFile(600)}\n601,02/03/2027 19:00,1.00`;
+  expect(await upload(manager, doubtful)).toMatchObject({
+    status: 400,
+    body: { code: 'ambiguous_dates' },
+  });
+  expect((await manager.post('/manage/register/imports')).body.message).toBe('The file is empty.');
+  expect([await latest(), await numbered('1')]).toEqual([null, []]);
+  expect((await upload(manager, doubtful, '?dateOrder=day-first')).body.report.added).toBe(601);
+});
+
+test('a file over the limit is refused before it is read', async () => {
+  const { venue, manager } = await setUp();
+  const answer = await venue.app.inject({
+    method: 'POST',
+    url: '/manage/register/imports',
+    headers: { authorization: `Bearer ${manager.token}`, 'content-length': String(2 ** 26 + 1) },
+  });
+  expect([answer.statusCode, answer.json().message]).toEqual([413, expect.stringMatching(/64 MB/)]);
+});
+
+test('a long import answers while it runs, and claims are served meanwhile', async () => {
+  const { venue, manager, claim, latest } = await setUp();
+  const check = await venue.ringUp({ number: 'LIVE' });
+  const { body } = await upload(manager, longFile(5000));
+  expect(body).toMatchObject({ status: 'running', total: 5000, report: null });
+  expect((await claim(check.number, check.totalCents)).status).toBe('credited');
+  await expect
+    .poll(latest, { timeout: 25_000 })
+    .toMatchObject({ status: 'done', saved: 5000, report: { added: 5000, totalCents: 5_000_000 } });
+});
+
+test('an import that is stopped says so, and the same file finishes it', async () => {
+  const { venue, load, latest } = await setUp();
+  const file = await readExport(Buffer.from(longFile(600)), venue.ctx.time);
+  const stopped = { fileName: 'long.csv', signal: AbortSignal.abort() };
+  await expect((await startImport(venue.ctx, file, stopped)).finished).rejects.toThrow();
+  expect((await latest()).status).toBe('interrupted');
+
+  // A process that is killed cannot say so itself.
+  await venue.ctx.db.write((tx) =>
+    tx.updateTable('checkImports').set({ status: 'running' }).execute(),
+  );
+  await venue.advance(61_000);
+  expect((await latest()).status).toBe('interrupted');
+  expect(await load(longFile(600))).toMatchObject({ added: 350, unchanged: 250 });
+});
+
+test("an undated claim is not judged on an earlier day's check in the same file", async () => {
+  const { venue, member, load, claim } = await setUp();
+  await claim('42', 4820);
+  await load(plain('42,2027-02-26 13:15,7.50', '42,2027-03-02 19:05,48.20'));
+  expect((await member.me()).balance).toBe(492);
+  expect(await venue.ctx.db.read.selectFrom('misses').selectAll().execute()).toEqual([]);
+});
+
+describe('one check by several ways', () => {
+  const orderTotals = 'Order #,Opened,Amount,Tax\n11,3/2/27 6:10 PM,80.00,6.60';
+
+  test.each(['first', 'last'])('is claimed once, with the live notice %s', async (when) => {
+    const { venue, load, claim, numbered } = await setUp();
+    const ways = [
+      () => sendToast(venue, toastNotice()),
+      () => load(payments),
+      () => load(fixture('toast-orders')),
+      () => load(plain('011,2027-03-02 19:05,48.20')),
+      () => load('check id,check number,closed at,total\nx,11,2027-03-02,48.20'),
+    ];
+    const outcomes = [];
+    for (const arrive of when === 'first' ? ways : ways.reverse()) {
+      await arrive();
+      outcomes.push((await claim('11', 4820, '2027-03-02')).status);
+    }
+    expect(outcomes).toEqual(['credited', ...Array(4).fill('rejected')]);
+    expect(await numbered('11')).toHaveLength(1);
+  });
+
+  test.each(['2027-03-03 04:30', '2027-03-03'])('is known past 4 am as %s', async (closedAt) => {
+    const { venue, load, numbered } = await setUp();
+    const late = toastCheck({ paidDate: '2027-03-03T09:30:20.000+0000' });
+    await sendToast(venue, toastNotice([late], { timestamp: '2027-03-03T09:30:21.000Z' }));
+    await load(plain(`11,${closedAt},48.20`));
+    expect(await numbered('11')).toMatchObject([{ businessDay: '2027-03-02' }]);
+  });
+
+  test('is paired with its own row where a number came twice that day', async () => {
+    const { venue, load, numbered } = await setUp();
+    await sendToast(venue, toastNotice());
+    const rows = 'a,11,2027-03-02 22:00,9.00\nb,11,2027-03-02 19:05,48.20';
+    await load(`check id,check number,closed at,total\n${rows}`);
+    expect(await numbered('11')).toMatchObject([{ totalCents: 4820 }, { totalCents: 900 }]);
+  });
+
+  test('is closed by the file when its last notice was lost', async () => {
+    const { venue, member, load, claim } = await setUp();
+    const open = toastNotice([toastCheck({ paymentStatus: 'OPEN' })]);
+    await sendToast(venue, open);
+    await claim('11', 4820);
+    await load(payments);
+    expect((await member.me()).balance).toBe(492);
+    expect((await sendToast(venue, open)).body.unchanged).toBe(1);
+  });
+
+  test('never takes the total of its whole order, or of one of its cards', async () => {
+    const { venue, load, numbered } = await setUp();
+    await load(orderTotals);
+    await sendToast(venue, toastNotice());
+    await load(orderTotals.replace('6:10 PM', '9:00 PM'));
+    await load(payments.replace('48.20,9.00', '20.00,9.00'));
+    expect(await numbered('11')).toMatchObject([{ totalCents: 4820 }]);
+  });
+
+  test("is one Square payment, by id, and a split sale's row adds nothing", async () => {
+    const { venue, load, numbered } = await setUp();
+    await sendSquare(venue, squareNotice());
+    await sendSquare(venue, squareNotice({ id: 'Lm4Ninvented03', amount_money: usd(2500) }));
+    await sendSquare(venue, squareNotice({ id: '7kP2another', amount_money: usd(300) }));
+    await load(fixture('square-transactions'));
+    expect(await numbered('BXYZ')).toMatchObject([{ totalCents: 4000, refundedCents: 1000 }]);
+    expect(await numbered('LM4N')).toMatchObject([{ totalCents: 2500 }]);
+    expect(await numbered('7KP2')).toMatchObject([{ totalCents: 300 }, { totalCents: 114_900 }]);
+  });
+});
+
+describe('a later export', () => {
+  const tipAdjusted = toastNotice(undefined, { timestamp: '2027-03-03T04:00:00.000Z' });
+
+  test('brings a refund that no notice did, and the old file does not undo it', async () => {
+    const { venue, member, load, claim, reviews } = await setUp();
+    await sendToast(venue, tipAdjusted);
+    await claim('11', 4820);
+    await load(payments.replace('57.20,NONE,,', '57.20,PARTIAL,20.00,4.00'));
+    expect((await load(payments)).updated).toBe(0);
+    expect(await member.me()).toMatchObject({ spend90dCents: 2820, balance: 492 });
+    expect(await reviews()).toEqual(['refunded']);
+  });
+
+  test('brings a void that no notice did, and nothing older undoes it', async () => {
+    const { venue, load, numbered } = await setUp();
+    await sendToast(venue, tipAdjusted);
+    expect((await load(plain('11,2027-03-02 19:05,48.20,voided'))).updated).toBe(1);
+    await load(plain('11,2027-03-02 19:05,48.20,closed'));
+    await sendToast(venue, tipAdjusted);
+    expect(await numbered('11')).toMatchObject([{ status: 'voided' }]);
+  });
+
+  test('follows a Toast payment that is voided and then paid again', async () => {
+    const { load, numbered } = await setUp();
+    const header = 'Check Id,Check #,Paid Date,Amount,Status,Void Date\n';
+    const paid = `${header}c,5,3/2/27 7:00 PM,10.00,CAPTURED,`;
+    const voided = `${header}c,5,3/2/27 7:00 PM,10.00,VOIDED,3/2/27 8:00 PM`;
+    const repaid = `${voided}\nc,5,3/2/27 9:00 PM,12.00,CAPTURED,`;
+    const states = [];
+    for (const file of [paid, voided, paid, repaid, voided, paid]) {
+      await load(file);
+      states.push(...(await numbered('5')).map((check) => `${check.status} ${check.totalCents}`));
+    }
+    expect(states).toEqual([
+      ...['closed 1000', 'voided 1000', 'voided 1000'],
+      ...['closed 1200', 'closed 1200', 'closed 1200'],
+    ]);
+  });
+
+  test("adds up Square's refunds across files, in any order", async () => {
+    const { member, load, claim, numbered } = await setUp();
+    const file = (row: string) => `Date,Time,Payment ID,Tip,Total Collected,Event Type\n${row}`;
+    const sale = file('2027-03-01,18:00:00,bXyZ1,$8.00,$48.00,Payment');
+    const early = file('2027-03-02,12:00:30,bXyZ1,$0.00,-$5.00,Refund');
+    await claim('bXyZ', 4000);
+
+    expect((await load(early)).skips[0].reason).toMatch(/not here yet/);
+    await load(sale);
+    expect((await member.me()).balance).toBe(360);
+    const late = file('2027-03-03,12:00:00,bXyZ1,-$1.00,-$11.00,Refund');
+    expect(await load(late)).toMatchObject({ updated: 1, skipped: 0 });
+    for (const again of [early.replace(':30', ''), late, sale]) await load(again);
+    expect(await numbered('BXYZ')).toMatchObject([{ tipCents: 800, refundedCents: 1500 }]);
+    expect((await member.me()).spend90dCents).toBe(2500);
+  });
+});
+
+const samples = sharedData('pos-exports');
+
+describe.runIf(samples)('real exports', () => {
+  const report = (expected: object) => ({ report: expected });
+  const naming = (words: string) => ({ message: expect.stringContaining(words) });
+  const skips = (...rows: number[]) => rows.map((row) => ({ row }));
+
+  test.each([
+    ['toast_PaymentDetails_nightly', report({ added: 34, closed: 34, totalCents: 38_140 })],
+    ['toast_PaymentDetails_web', report({ closed: 203, totalCents: 682_684, skipped: 0 })],
+    ['toast_OrderDetails_nightly', report({ added: 31, skips: skips(2, 16) })],
+    ['toast_OrderDetails_web_12col', report({ added: 194, totalCents: 437_165 })],
+    ['toast_CheckDetails_nightly', naming('Payment Details')],
+    ['square_transactions_2025_header_only', report({ source: 'file:square', added: 0 })],
+    ['square_transactions_2018_resaved', report({ added: 0, skips: skips(2, 3, 4, 5) })],
+    ['square_items_2026', naming('Transactions')],
+    ['clover_orders_readme_2rows', report({ closed: 2, totalCents: 6712 })],
+  ])('%s', async (name, expected) => {
+    const { manager, numbered } = await setUp();
+    const { body } = await upload(manager, readFileSync(join(samples!, `${name}.csv`)));
+    expect(body).toMatchObject(expected);
+    if (name !== 'toast_PaymentDetails_web') return;
+    const paidTwice = (await numbered('49')).find((check) => check.businessDay === '2025-10-03');
+    expect(paidTwice?.totalCents).toBe(4241);
+  });
+});
