@@ -1,6 +1,6 @@
 import type { RegisterStatus as Status } from '@loyalty/domain/api/register';
 import { formatDayAndTime } from '@loyalty/domain/calendar';
-import { sourceName } from '@loyalty/domain/check-sources';
+import { isFileSource, sourceName } from '@loyalty/domain/check-sources';
 import { CardRow } from '@/components/layout/CardRow';
 import { QueryState } from '@/components/shared/QueryState';
 import { Text } from '@/components/ui/text';
@@ -8,9 +8,10 @@ import { useRegisterStatusQuery } from '@/services/register';
 
 const POLL_MS = 30_000;
 
-function wordsFor({ state, connections }: Status): [title: string, advice?: string] {
+function wordsFor({ state, connections, lastArrival }: Status): [title: string, advice?: string] {
   const live = connections.map(sourceName).join(' and ');
-  if (state === 'ok') return [live ? 'The register is connected' : 'Checks arrive by file'];
+  const isByFile = isFileSource(lastArrival?.source ?? '');
+  if (state === 'ok') return [isByFile ? 'Checks last came by file' : 'The register is connected'];
   const advice = live
     ? `Receipts wait until their checks arrive. Check the connection to ${live}, or import a file.`
     : 'Receipts wait until their checks arrive. Import your register’s export.';
