@@ -1,5 +1,6 @@
-import { PASS_FILE_NAME, walletRoutes } from '@loyalty/domain/api/wallet';
+import { PASS_FILE_NAME, PASS_MEDIA_TYPE, walletRoutes } from '@loyalty/domain/api/wallet';
 import type { AppDispatch } from '@/store';
+import { downloadFile } from './download';
 import { callServer } from './http';
 
 // The browser's version. The phones' are the .ios and .android twins.
@@ -8,15 +9,11 @@ import { callServer } from './http';
 export async function addToWallet(dispatch: AppDispatch): Promise<string | undefined> {
   // A refused file's reason cannot be read, so this call goes first and fails in its place.
   await dispatch(callServer({ url: walletRoutes.identity.path }));
-  const pass = await dispatch(
-    callServer<Blob>({ url: walletRoutes.pass.path, responseType: 'blob' }),
-  );
-  const link = Object.assign(document.createElement('a'), {
-    href: URL.createObjectURL(pass),
-    download: PASS_FILE_NAME,
+  await downloadFile(dispatch, {
+    path: walletRoutes.pass.path,
+    fileName: PASS_FILE_NAME,
+    mediaType: PASS_MEDIA_TYPE,
   });
-  link.click();
-  setTimeout(() => URL.revokeObjectURL(link.href), 60_000);
   return 'Your card is downloaded. Open it on your phone to add it.';
 }
 
