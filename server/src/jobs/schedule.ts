@@ -1,5 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { Context } from '../context';
+import { retryAppleRevocations } from '../services/apple';
 import { retryPendingClaims } from '../services/claim-lookup';
 import { forgetOldAttempts } from '../services/rate-limit';
 import { forgetExpiredSessions } from '../services/session';
@@ -15,6 +16,7 @@ const JOBS: Job[] = [
   ...REWARD_JOBS,
   ...PHOTO_JOBS,
   ...DESK_JOBS,
+  { run: retryAppleRevocations, everySeconds: 600 },
   { run: forgetOldAttempts, everySeconds: 600 },
   { run: forgetExpiredSessions, everySeconds: 3600 },
 ];

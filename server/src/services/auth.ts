@@ -1,12 +1,13 @@
 import type { Session, SignIn, SignUp } from '@loyalty/domain/api/auth';
 import { hash, verify } from '@node-rs/argon2';
 import type { Context } from '../context';
+import type { Sql } from '../database/types';
 import { Refusal } from '../errors';
 import { addMember, getMember } from './member';
 import { countAttempt, limitFailures, type Limit } from './rate-limit';
 import { startSession } from './session';
 
-interface FromAddress {
+export interface FromAddress {
   address: string;
 }
 
@@ -36,21 +37,32 @@ export async function signUp(
 }
 
 /** The tight limit is per address too, so one stranger cannot lock a member out. */
-export const guessLimits = (email: string, address: string): Limit[] => [
+const guessLimits = (email: string, address: string): Limit[] => [
   { key: ['guess', email, address], max: 10, minutes: 15 },
   { key: ['guess', email], max: 60, minutes: 60 },
   { key: ['guess-from', address], max: 300, minutes: 15 },
 ];
 
-export async function signIn(ctx: Context, { email, password, address }: SignIn & FromAddress) {
-  const memberId = await limitFailures(ctx, guessLimits(email, address), async () => {
-    const member = await ctx.db.read
-      .selectFrom('members')
-      .select(['id', 'passwordHash'])
-      .where('email', '=', email)
-      .executeTakeFirst();
-    if ((await isRightPassword(member?.passwordHash, password)) && member) return member.id;
-    throw new Refusal(401, 'wrong_credentials', 'That e-mail and password do not match.');
+export const findByEmail = (sql: Sql, email: string) =>
+  sql
+    .selectFrom('members')
+    .select(['id', 'name', 'role', 'passwordHash', 'createdAt'])
+    .where('email', '=', email)
+    .executeTakeFirst();
+
+const wrongCredentials = () =>
+  new Refusal(401, 'wrong_credentials', 'That e-mail and password do not match.');
+
+export function signIn(ctx: Context, { email, password, address }: SignIn & FromAddress) {
+  return limitFailures(ctx, guessLimits(email, address), async () => {
+    const member = await findByEmail(ctx.db.read, email);
+    const isRight = await isRightPassword(member?.passwordHash, password);
+    if (!member || !isRight) throw wrongCredentials();
+
+    const session = await sessionFor(ctx, member.id);
+    // A change of password during the slow check above could not end this session.
+    const current = await findByEmail(ctx.db.read, email);
+    if (current?.passwordHash !== member.passwordHash) throw wrongCredentials();
+    return session;
   });
-  return sessionFor(ctx, memberId);
 }

@@ -4,6 +4,7 @@ import { ruleAbove, ruleFor } from '@loyalty/domain/tiers';
 import type { Context } from '../context';
 import { newId } from '../database/ids';
 import { prepared } from '../database/prepared';
+import type { MemberRow } from '../database/tables/members';
 import type { Sql } from '../database/types';
 import { notFound, Refusal } from '../errors';
 import { readableCode } from './codes';
@@ -64,6 +65,13 @@ export async function addMember(ctx: Context, tx: Sql, member: NewMember): Promi
 const selectMember = prepared((sql, { memberId }: { memberId: string }) =>
   sql.selectFrom('members').selectAll().where('id', '=', memberId),
 );
+
+/** A deleted member is not found, since nothing may be added to the emptied row. */
+export async function loadLivingMember(sql: Sql, memberId: string): Promise<MemberRow> {
+  const [row] = await selectMember(sql, { memberId });
+  if (!row || row.deletedAt !== null) throw notFound('member');
+  return row;
+}
 
 export async function getMember(
   { db, clock, time }: Context,

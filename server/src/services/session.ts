@@ -6,7 +6,7 @@ import { jwtVerify, SignJWT } from 'jose';
 import type { Context } from '../context';
 import { newId } from '../database/ids';
 import { prepared } from '../database/prepared';
-import type { Database } from '../database/types';
+import type { Database, Sql } from '../database/types';
 import { Refusal } from '../errors';
 import { readState, writeState } from './state';
 
@@ -105,6 +105,14 @@ export async function authenticate(
 
 export async function endSession({ db }: Context, { sessionId }: Caller): Promise<void> {
   await db.write((tx) => tx.deleteFrom('sessions').where('id', '=', sessionId).execute());
+}
+
+export async function endSessionsOf(tx: Sql, memberId: string, exceptId = ''): Promise<void> {
+  await tx
+    .deleteFrom('sessions')
+    .where('memberId', '=', memberId)
+    .where('id', '<>', exceptId)
+    .execute();
 }
 
 export async function forgetExpiredSessions({ db, clock }: Context): Promise<void> {

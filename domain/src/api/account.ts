@@ -1,0 +1,87 @@
+import { z } from 'zod';
+import { ROLES } from '../roles';
+import { currentPassword, MAX_CODE_LENGTH, newPassword } from './auth';
+import { idParams, instant, localTime, optionalText, text } from './fields';
+import { birthdaySchema, memberSchema } from './member';
+import { route } from './route';
+
+export const RESET_CODE_MINUTES = 30;
+
+export const referralEntrySchema = z.object({
+  code: text(MAX_CODE_LENGTH, "Enter your friend's code."),
+});
+
+export const passwordChangeSchema = z.object({ currentPassword, newPassword });
+export type PasswordChange = z.infer<typeof passwordChangeSchema>;
+
+/** A member who signs in with Apple has no password to give. */
+export const deletionSchema = z.object({ currentPassword: currentPassword.optional() });
+
+export const roleChangeSchema = z.object({ role: z.enum(ROLES, 'Choose a role.') });
+export const birthdayChangeSchema = z.object({ birthday: birthdaySchema });
+
+export const resetCodeSchema = z.object({
+  code: z.string(),
+  expiresAt: instant,
+  expiresAtLocal: localTime,
+});
+export type ResetCode = z.infer<typeof resetCodeSchema>;
+
+export const accountRoutes = {
+  validateReferral: route({
+    method: 'GET',
+    path: '/referral/validate',
+    access: 'public',
+    summary: 'Whether a referral code exists, and nothing about its owner',
+    query: z.object({ code: optionalText(MAX_CODE_LENGTH) }),
+    response: z.object({ found: z.boolean() }),
+  }),
+  enterReferral: route({
+    method: 'POST',
+    path: '/me/referral',
+    access: 'member',
+    summary: "Enter a friend's code after signing up",
+    body: referralEntrySchema,
+    response: memberSchema,
+  }),
+  changePassword: route({
+    method: 'PUT',
+    path: '/me/password',
+    access: 'member',
+    summary: 'Change your password, and end your other sign-ins',
+    body: passwordChangeSchema,
+  }),
+  deleteAccount: route({
+    method: 'POST',
+    path: '/me/delete',
+    access: 'member',
+    summary: 'Erase your personal data and cancel what is ahead, for good',
+    body: deletionSchema,
+  }),
+  setRole: route({
+    method: 'PUT',
+    path: '/manage/members/:id/role',
+    access: 'manager',
+    summary: "Change a member's role; the last manager stays",
+    params: idParams,
+    body: roleChangeSchema,
+    response: memberSchema,
+  }),
+  setBirthday: route({
+    method: 'PUT',
+    path: '/manage/members/:id/birthday',
+    access: 'manager',
+    summary: "Correct a member's birthday",
+    params: idParams,
+    body: birthdayChangeSchema,
+    response: memberSchema,
+  }),
+  issueResetCode: route({
+    method: 'POST',
+    path: '/manage/members/:id/reset-code',
+    access: 'manager',
+    summary: 'Issue a one-time password reset code, which replaces any earlier one',
+    params: idParams,
+    response: resetCodeSchema,
+  }),
+};
