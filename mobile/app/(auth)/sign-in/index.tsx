@@ -1,8 +1,10 @@
 import { signInSchema } from '@loyalty/domain/api/auth';
 import { router } from 'expo-router';
+import { AppleSignIn } from '@/components/auth/AppleSignIn';
+import { EmailField } from '@/components/auth/credential-fields';
 import { WelcomeCard } from '@/components/auth/WelcomeCard';
 import { Screen } from '@/components/layout/Screen';
-import { FormError, PasswordField, TextField } from '@/components/shared/fields';
+import { FormError, PasswordField } from '@/components/shared/fields';
 import { Notice } from '@/components/shared/Notice';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
@@ -27,16 +29,9 @@ export default function SignInScreen() {
         <WelcomeCard />
       )}
       <Card className="gap-4">
-        <TextField
+        <EmailField
           control={form.control}
           name="email"
-          label="E-mail"
-          inputMode="email"
-          autoComplete="email"
-          autoCapitalize="none"
-          autoCorrect={false}
-          returnKeyType="next"
-          submitBehavior="submit"
           onSubmitEditing={() => form.setFocus('password')}
         />
         <PasswordField
@@ -54,7 +49,15 @@ export default function SignInScreen() {
           isLoading={form.formState.isSubmitting}
           onPress={submit}
         />
+        <Button
+          label="Forgot password?"
+          variant="link"
+          size="sm"
+          className="-my-2"
+          onPress={() => router.push('/forgot-password')}
+        />
       </Card>
+      <AppleSignIn />
       <Button label="Create an account" variant="outline" onPress={() => router.push('/sign-up')} />
     </Screen>
   );

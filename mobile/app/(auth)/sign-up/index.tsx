@@ -1,6 +1,10 @@
 import { signUpSchema } from '@loyalty/domain/api/auth';
+import { AppleSignIn } from '@/components/auth/AppleSignIn';
+import { EmailField, NewPasswordField } from '@/components/auth/credential-fields';
+import { BIRTHDAY_HINT } from '@/components/auth/hints';
+import { ReferralCodeField } from '@/components/auth/ReferralCodeField';
 import { Screen } from '@/components/layout/Screen';
-import { BirthdayField, FormError, PasswordField, TextField } from '@/components/shared/fields';
+import { BirthdayField, FormError, TextField } from '@/components/shared/fields';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { submitWith, useSchemaForm } from '@/hooks/useSchemaForm';
@@ -32,6 +36,7 @@ export default function SignUpScreen() {
         </>
       }
     >
+      <AppleSignIn />
       <Card className="gap-4">
         <TextField
           control={form.control}
@@ -43,36 +48,16 @@ export default function SignUpScreen() {
           submitBehavior="submit"
           onSubmitEditing={() => form.setFocus('email')}
         />
-        <TextField
+        <EmailField
           control={form.control}
           name="email"
-          label="E-mail"
-          inputMode="email"
-          autoComplete="email"
-          autoCapitalize="none"
-          autoCorrect={false}
-          returnKeyType="next"
-          submitBehavior="submit"
           onSubmitEditing={() => form.setFocus('password')}
         />
-        <PasswordField
-          control={form.control}
-          name="password"
-          label="Password"
-          hint="At least 8 characters."
-          autoComplete="new-password"
-        />
-        <BirthdayField
-          control={form.control}
-          name="birthday"
-          hint="For birthday perks. Only a manager can change it later."
-        />
-        <TextField
+        <NewPasswordField control={form.control} name="password" label="Password" />
+        <BirthdayField control={form.control} name="birthday" hint={BIRTHDAY_HINT} />
+        <ReferralCodeField
           control={form.control}
           name="referralCode"
-          label="Referral code (optional)"
-          autoCapitalize="characters"
-          autoCorrect={false}
           returnKeyType="go"
           onSubmitEditing={submit}
         />

@@ -1,17 +1,46 @@
 import { router } from 'expo-router';
+import { EnterReferralCard } from '@/components/account/EnterReferralCard';
+import { ProfileCard } from '@/components/account/ProfileCard';
+import { ReferralCard } from '@/components/account/ReferralCard';
+import { SignInSettings } from '@/components/account/SignInSettings';
+import { OpeningHours } from '@/components/hours/OpeningHours';
 import { CardRow } from '@/components/layout/CardRow';
 import { Screen } from '@/components/layout/Screen';
-import { Button } from '@/components/ui/button';
-import { useHasRole, useSignOut } from '@/hooks/useSession';
+import { SectionTitle } from '@/components/layout/SectionTitle';
+import { NotificationSettings } from '@/components/notification/NotificationSettings';
+import { QueryState } from '@/components/shared/QueryState';
+import { AddToWalletButton } from '@/components/wallet/AddToWalletButton';
+import { useHasRole } from '@/hooks/useSession';
+import { useMeQuery } from '@/services/member';
 
 export default function AccountScreen() {
+  const me = useMeQuery();
+  const member = me.currentData;
   const isManager = useHasRole('manager');
-  const signOut = useSignOut();
+
   return (
     <Screen title="Account">
-      <CardRow icon="history" title="Points history" onPress={() => router.push('/history')} />
+      <QueryState query={me}>{(loaded) => <ProfileCard member={loaded} />}</QueryState>
       {isManager && <CardRow icon="tune" title="Manage" onPress={() => router.push('/manage')} />}
-      <Button label="Sign out" variant="outline" onPress={signOut} />
+      <CardRow icon="history" title="Points history" onPress={() => router.push('/history')} />
+      <CardRow icon="receipt-long" title="Your receipts" onPress={() => router.push('/claim')} />
+      <AddToWalletButton />
+
+      {member && (
+        <>
+          <SectionTitle title="Refer a friend" />
+          <ReferralCard member={member} />
+          <EnterReferralCard member={member} />
+        </>
+      )}
+
+      <OpeningHours />
+
+      <SectionTitle title="Notifications" />
+      <NotificationSettings />
+
+      <SectionTitle title="Sign-in" />
+      <SignInSettings member={member} />
     </Screen>
   );
 }

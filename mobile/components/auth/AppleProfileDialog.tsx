@@ -1,0 +1,58 @@
+import { APPLE_REFUSED, profileSchema, type Profile } from '@loyalty/domain/api/auth';
+import { BirthdayField, TextField } from '@/components/shared/fields';
+import { FormDialog } from '@/components/shared/FormDialog';
+import { Text } from '@/components/ui/text';
+import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { useSignInWithAppleMutation } from '@/services/account';
+import { APPLE_FAILED, askApple, type AppleAnswer } from '@/services/apple-sign-in';
+import { failureOf } from '@/services/failure';
+import { BIRTHDAY_HINT } from './hints';
+import { ReferralCodeField } from './ReferralCodeField';
+
+interface AppleProfileDialogProps {
+  answer: AppleAnswer;
+  onClose: () => void;
+}
+
+export function AppleProfileDialog({ answer, onClose }: AppleProfileDialogProps) {
+  const [signIn] = useSignInWithAppleMutation();
+  const form = useSchemaForm(profileSchema, { name: answer.name, birthday: {}, referralCode: '' });
+
+  async function join(profile: Profile) {
+    const send = ({ credential }: AppleAnswer) =>
+      signIn({ body: { ...credential, profile } }).unwrap();
+    try {
+      await send(answer);
+    } catch (error) {
+      // Apple's code lasts five minutes, and this form may have been open for longer.
+      if (failureOf(error).code !== APPLE_REFUSED) throw error;
+      const fresh = await askApple();
+      if (!fresh) throw APPLE_FAILED;
+      await send(fresh);
+    }
+  }
+
+  return (
+    <FormDialog
+      title="Finish joining"
+      form={form}
+      submitLabel="Join"
+      onSubmit={join}
+      onClose={onClose}
+    >
+      <Text size="sm" tone="muted">
+        This starts a new account. If you have points under an e-mail address, cancel and sign in
+        with that.
+      </Text>
+      <TextField
+        control={form.control}
+        name="name"
+        label="Name"
+        autoComplete="name"
+        autoCapitalize="words"
+      />
+      <BirthdayField control={form.control} name="birthday" hint={BIRTHDAY_HINT} />
+      <ReferralCodeField control={form.control} name="referralCode" />
+    </FormDialog>
+  );
+}

@@ -1,0 +1,1 @@
+export const BIRTHDAY_HINT = 'For birthday perks. Only a manager can change it later.';

@@ -1,0 +1,86 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { startApple } from '../../server/test/support/apple';
+import { launchApp, press, serveVenue, type } from './support/app';
+import { appleSheet } from './support/apple-sheet';
+
+let apple: Awaited<ReturnType<typeof startApple>>;
+const settings = {};
+beforeAll(async () => {
+  apple = await startApple();
+  Object.assign(settings, apple.settings);
+});
+afterAll(() => apple.close());
+serveVenue(settings);
+beforeEach(() => appleSheet.show.mockReset());
+
+const sheetAnswers = (user: string, fullName = {}) =>
+  appleSheet.show.mockImplementation(async ({ nonce }) => ({
+    user,
+    fullName,
+    ...apple.authorize(user, { nonce }),
+  }));
+
+async function continueWithApple() {
+  const button = await waitFor(() => screen.UNSAFE_getByType('AppleButton' as never));
+  await act(async () => void fireEvent(button, 'buttonPress'));
+}
+
+async function giveBirthday() {
+  await press(/^Birthday month/);
+  fireEvent.press(await screen.findByText('May'));
+  await type('Day', '4');
+}
+
+async function openAccount() {
+  await screen.findByRole('button', { name: 'Scan receipt' });
+  fireEvent.press(screen.getByText('Account'));
+  await screen.findByText('Signed in with Apple');
+}
+
+test('a newcomer adds a birthday, later signs straight in, and is revoked on deletion', async () => {
+  sheetAnswers('bo', { givenName: 'Bo', familyName: 'Reed' });
+  await launchApp(null);
+  await continueWithApple();
+  await screen.findByDisplayValue('Bo Reed');
+  await giveBirthday();
+  await press('Join');
+  await openAccount();
+  expect(screen.getByText('Birthday May 4')).toBeOnTheScreen();
+  expect(screen.queryByText('Change password')).toBeNull();
+
+  await press('Sign out');
+  sheetAnswers('bo');
+  await continueWithApple();
+  await openAccount();
+  await press('Delete account');
+  await press('Delete for good');
+  await screen.findByRole('heading', { name: 'Sign in' });
+  expect(apple.revoked).toEqual(['refresh-bo']);
+});
+
+test('a missing name is asked for, and an expired code costs only a second sheet', async () => {
+  sheetAnswers('cy');
+  await launchApp(null);
+  await continueWithApple();
+  await giveBirthday();
+  await press('Join');
+  await screen.findByText('Enter your name.');
+
+  await type('Name', 'Cy Long');
+  apple.codes.clear();
+  await press('Join');
+  await openAccount();
+  expect(appleSheet.show).toHaveBeenCalledTimes(2);
+});
+
+test('closing the sheet says nothing, and its failure says so', async () => {
+  await launchApp(null);
+  appleSheet.show.mockRejectedValue({ code: 'ERR_REQUEST_UNKNOWN' });
+  await continueWithApple();
+  await screen.findByText(/did not finish/);
+
+  appleSheet.show.mockRejectedValue({ code: 'ERR_REQUEST_CANCELED' });
+  await continueWithApple();
+  await waitFor(() => expect(appleSheet.show).toHaveBeenCalledTimes(2));
+  expect(screen.queryByText(/did not finish/)).toBeNull();
+});

@@ -1,0 +1,2 @@
+/** What Apple's sheet does when the app shows it. */
+export const appleSheet = { show: jest.fn() };
