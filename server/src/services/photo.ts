@@ -3,6 +3,7 @@ import { DAY_MS } from '@loyalty/domain/calendar';
 import type { Context } from '../context';
 import { conflict, notFound, Refusal } from '../errors';
 import { loadClaim } from './claim-store';
+import { loadLivingMember } from './member';
 
 const JPEG_SIGNATURE = Buffer.from([0xff, 0xd8, 0xff]);
 /** A small file can unpack to gigabytes. This is twice what a phone's camera gives. */
@@ -34,6 +35,8 @@ export async function attachPhoto(
   if ((await loadClaim(db.read, which)).hasPhoto) throw alreadyAttached();
   const jpeg = await reencode(upload);
   await db.write(async (tx) => {
+    // The account may have been deleted while the photo was being encoded.
+    await loadLivingMember(tx, which.memberId);
     if ((await loadClaim(tx, which)).hasPhoto) throw alreadyAttached();
     await tx
       .insertInto('photos')
