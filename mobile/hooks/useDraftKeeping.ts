@@ -19,7 +19,7 @@ interface DraftKeeping {
 export function useDraftKeeping({ draftId, form, photo }: DraftKeeping) {
   const dispatch = useAppDispatch();
   const isOnline = useIsOnline();
-  const [isAnswered, setIsAnswered] = useState(false);
+  const [claimId, setClaimId] = useState<string>();
   const isSaved = useAppSelector((state) => !!selectDraft(state, draftId));
   const [checkNumber, enteredTotalCents, visitDate] = useWatch({
     control: form.control,
@@ -27,7 +27,7 @@ export function useDraftKeeping({ draftId, form, photo }: DraftKeeping) {
   });
 
   const hasContent = !!(photo || checkNumber || enteredTotalCents);
-  const isKept = !isAnswered && (isSaved || (!isOnline && hasContent));
+  const isKept = !claimId && (isSaved || (!isOnline && hasContent));
 
   useEffect(() => {
     if (!isKept) return;
@@ -43,9 +43,8 @@ export function useDraftKeeping({ draftId, form, photo }: DraftKeeping) {
 
   async function submit(values: CheckedClaimForm) {
     const claim = await dispatch(submitDraft({ id: draftId, values, photoUri: photo?.uri }));
-    setIsAnswered(true);
-    return claim;
+    setClaimId(claim.id);
   }
 
-  return { isKept, isAnswered, submit };
+  return { isKept, claimId, submit };
 }

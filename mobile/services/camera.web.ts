@@ -15,6 +15,8 @@ export async function prepareCamera(): Promise<{ hasTorch: boolean }> {
   const video = document.querySelector('video');
   if (!video) return { hasTorch: false };
   await hasPicture(video);
+  // expo-camera mirrors a laptop's camera, as for a face, which makes print unreadable.
+  video.style.transform = 'none';
   // expo-camera applies its own constraints a frame after loading, and the last ones win.
   await nextFrame();
 

@@ -1,11 +1,13 @@
 // The browser's stand-in for ML Kit: PP-OCRv4 on onnxruntime, off the main thread.
 import type { Point, RecognisedLine } from '@loyalty/domain/reader/types';
-import { init, type detResultType, type resultType } from 'esearch-ocr';
+import { init, warpDet, type detResultType, type resultType } from 'esearch-ocr';
 import * as ort from 'onnxruntime-web/wasm';
 import { VENDOR_FILES, type RecognitionAnswer } from './protocol';
 
-/** Small photos are enlarged, since the detector misses text that is only a few pixels high. */
-const LONG_SIDE = { min: 960, max: 1280 };
+/** Every photo is scaled to this, up or down, and its lines are cut from it. */
+const LONG_SIDE = 1280;
+/** Finding the lines takes fewer pixels than reading them. */
+const DETECTION_SCALE = 0.75;
 const LINE_HEIGHT = 48;
 const MAX_THREADS = 4;
 
@@ -25,7 +27,11 @@ async function loadEngine() {
     download(VENDOR_FILES.recogniser).then((file) => file.arrayBuffer()),
     download(VENDOR_FILES.alphabet).then((file) => file.text()),
   ]);
-  return init({ ort, det: { input: detector }, rec: { input: recogniser, decodeDic: alphabet } });
+  return init({
+    ort,
+    det: { input: detector, ratio: DETECTION_SCALE },
+    rec: { input: recogniser, decodeDic: alphabet },
+  });
 }
 
 function resize(image: ImageBitmap, scale: number): ImageData {
@@ -61,15 +67,23 @@ const engine = loadEngine();
 async function recognise(photo: Blob): Promise<RecognisedLine[]> {
   const { det, rec } = await engine;
   const image = await createImageBitmap(photo);
-  const longSide = Math.max(image.width, image.height);
-  const scale = Math.min(Math.max(longSide, LONG_SIDE.min), LONG_SIDE.max) / longSide;
+  const scale = LONG_SIDE / Math.max(image.width, image.height);
   const boxes = await det(resize(image, scale));
   const lines = await rec(await Promise.all(boxes.map(smoothLine)));
   return lines.filter(({ text }) => text).map((line) => toLine(line, scale));
 }
 
+/** The first run of each model is slow, so it is spent on a blank strip while the member aims. */
+async function warmUp() {
+  const { det, rec } = await engine;
+  const strip = new ImageData(8 * LINE_HEIGHT, LINE_HEIGHT);
+  await det(strip);
+  await rec(warpDet(strip));
+}
+
 // A model runs one input at a time, and a retake can arrive before the last photo is done.
-let queue: Promise<unknown> = Promise.resolve();
+// An engine that fails to load is reported by the first photo.
+let queue: Promise<unknown> = warmUp().catch(() => undefined);
 
 addEventListener('message', ({ data, ports }: MessageEvent<Blob>) => {
   const answer = (message: RecognitionAnswer) => ports[0]?.postMessage(message);

@@ -1,6 +1,6 @@
 import type { Claim } from '@loyalty/domain/api/claim';
 import { formatCents } from '@loyalty/domain/money';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { goBack } from '@/components/layout/Screen';
 import { FailureNotice } from '@/components/shared/Notice';
@@ -21,6 +21,10 @@ export function ClaimActions({ claim }: { claim: Claim }) {
   const [dismiss, dismissing] = useDismissClaimMutation();
   const params = { id };
 
+  useEffect(() => {
+    if (dismissing.isSuccess) goBack();
+  }, [dismissing.isSuccess]);
+
   const canCorrect = claim.correctionsLeft > 0;
   const oneTapFix = canCorrect &&
     claim.isSlip &&
@@ -40,7 +44,7 @@ export function ClaimActions({ claim }: { claim: Claim }) {
   const dismissal = {
     label: 'Dismiss',
     isLoading: dismissing.isLoading,
-    onPress: async () => (await dismiss({ params })).error ?? goBack(),
+    onPress: () => dismiss({ params }),
   };
   const done = { label: 'Done', needsNetwork: false, onPress: goBack };
 

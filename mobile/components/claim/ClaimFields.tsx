@@ -54,7 +54,7 @@ interface ClaimFieldsProps {
 
 export function ClaimFields({ form, reading, focusesEmpty = false, onSubmit }: ClaimFieldsProps) {
   const { checkNumber, enteredTotalCents } = form.formState.defaultValues ?? {};
-  const missing = (value: unknown) => (reading && !value ? 'Not found on the photo.' : undefined);
+  const missing = (value: unknown) => (reading && !value ? 'Not found: type it' : undefined);
   return (
     <>
       <View className="flex-row gap-3">

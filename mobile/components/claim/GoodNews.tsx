@@ -1,36 +1,45 @@
 import type { Breakdown } from '@loyalty/domain/api/claim';
+import { newlyAffordable } from '@loyalty/domain/ladder';
 import { formatCount } from '@loyalty/domain/money';
 import { TIER_NAMES } from '@loyalty/domain/tiers';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { CardRow } from '@/components/layout/CardRow';
-import { useMeQuery } from '@/services/member';
+import { useRewardsQuery } from '@/services/reward';
 
 /** What a credit has just brought about. */
 export function GoodNews({ breakdown }: { breakdown: Breakdown }) {
-  const { tierBefore, tierAfter } = breakdown;
+  const { tierBefore, tierAfter, totalPoints } = breakdown;
   const [shownAt] = useState(Date.now);
-  const me = useMeQuery();
-  // The cached member is from before the credit.
-  const member = (me.fulfilledTimeStamp ?? 0) >= shownAt ? me.data : undefined;
+  const { data, fulfilledTimeStamp = 0 } = useRewardsQuery();
+  // What is cached is from before the credit.
+  const now = fulfilledTimeStamp >= shownAt ? data : undefined;
+  const reward = now && newlyAffordable(now.steps, { balance: now.balance, points: totalPoints });
 
   return (
     <>
+      <CardRow
+        icon="stars"
+        title={now ? `Your balance is now ${formatCount(now.balance)}` : 'Added to your balance'}
+      />
       {tierAfter !== tierBefore && (
         <CardRow
           tone="warning"
           icon="workspace-premium"
           title={`You’ve reached ${TIER_NAMES[tierAfter]}`}
-          subtitle={member ? `Your next receipts earn ${member.multiplier}×` : 'See your new perks'}
+          subtitle={now ? `Your next receipts earn ${now.rule.multiplier}×` : 'See your new perks'}
           onPress={() => router.replace('/tiers')}
         />
       )}
-      <CardRow
-        icon="stars"
-        title={
-          member ? `Your balance is now ${formatCount(member.balance)}` : 'Added to your balance'
-        }
-      />
+      {reward && (
+        <CardRow
+          tone="primary"
+          icon="redeem"
+          title={reward.title}
+          subtitle={`Now in reach: ${formatCount(reward.cost)} points`}
+          onPress={() => router.dismissTo('/rewards')}
+        />
+      )}
     </>
   );
 }

@@ -17,6 +17,9 @@ function adviceOn({ status, reasonCode, isDisputed, isSlip, correctionsLeft }: C
     return 'A manager will look into this. Keep the receipt: if it is yours, the points move to you.';
   }
   if (reasonCode === 'claimed_by_you') return 'You already have the points for this check.';
+  if (reasonCode === 'already_claimed') {
+    return 'Another member has the points for this check. If you paid it, tell us and a manager will look into it.';
+  }
   if (status === 'mismatch' && correctionsLeft === 0) {
     return 'No points were added, and this claim cannot be corrected again. Scan the receipt anew.';
   }

@@ -47,7 +47,13 @@ export function VisitDateField({
       error={fieldState.error?.message}
       hint={chosen ? undefined : 'Choose the day printed on the receipt.'}
     >
-      <Chips label={LABEL} options={options} value={chosen} onChange={choose} />
+      <Chips
+        label={LABEL}
+        options={options}
+        value={chosen}
+        onChange={choose}
+        chipClassName={showsAll ? 'grow basis-[30%] !px-1' : ''}
+      />
     </FieldFrame>
   );
 }

@@ -5,7 +5,7 @@ import {
   type ClaimFormValues,
 } from '@loyalty/domain/claim-form';
 import type { Found, Reading } from '@loyalty/domain/reader/types';
-import { router } from 'expo-router';
+import { Redirect } from 'expo-router';
 import { useWatch } from 'react-hook-form';
 import { ClaimFields } from '@/components/claim/ClaimFields';
 import { goBack, Screen } from '@/components/layout/Screen';
@@ -49,10 +49,7 @@ export function ConfirmReceipt(props: ConfirmReceiptProps) {
   const { isDirty, isSubmitting } = form.formState;
   const draft = useDraftKeeping({ draftId, form, photo });
 
-  const submit = submitWith(form, async (checked) => {
-    const { id } = await draft.submit(checked);
-    router.replace(`/claim/${id}?fresh=1`);
-  });
+  const submit = submitWith(form, draft.submit);
 
   const isWaiting = draft.isKept && !isSubmitting;
   return (
@@ -64,7 +61,7 @@ export function ConfirmReceipt(props: ConfirmReceiptProps) {
           <FormError control={form.control} />
           {isWaiting && (
             <Text role="status" size="sm" tone="muted" className="text-center">
-              Saved on this device. It waits on Home until you submit it.
+              Saved on this device, and listed on Home.
             </Text>
           )}
           {isWaiting && !isOnline ? (
@@ -74,14 +71,13 @@ export function ConfirmReceipt(props: ConfirmReceiptProps) {
               label="Submit"
               size="lg"
               needsNetwork
-              isLoading={isSubmitting || draft.isAnswered}
+              isLoading={isSubmitting || !!draft.claimId}
               onPress={submit}
             />
           )}
         </>
       }
     >
-      <ScanNotice problem={problem} visitDate={values.visitDate ?? ''} />
       {photo && (
         <OutlinedPhoto
           photo={photo}
@@ -89,10 +85,12 @@ export function ConfirmReceipt(props: ConfirmReceiptProps) {
           outlined={linesOf(reading, Object.values(values))}
         />
       )}
+      <ScanNotice problem={problem} visitDate={values.visitDate ?? ''} />
       <Card className="gap-4">
-        <ClaimFields form={form} reading={reading} focusesEmpty={!problem} onSubmit={submit} />
+        <ClaimFields form={form} reading={reading} focusesEmpty onSubmit={submit} />
       </Card>
-      <LeaveGuard isActive={isDirty && !draft.isKept && !isSubmitting && !draft.isAnswered} />
+      <LeaveGuard isActive={isDirty && !draft.isKept && !isSubmitting && !draft.claimId} />
+      {draft.claimId && <Redirect href={`/claim/${draft.claimId}?fresh=1`} />}
     </Screen>
   );
 }

@@ -5,8 +5,11 @@ import Svg, { Image, Polygon } from 'react-native-svg';
 import { Icon } from '@/components/ui/icon';
 import type { Photo } from '@/constants/photo';
 import { COLORS } from '@/constants/theme';
+import { useIsKeyboardOpen } from '@/hooks/useIsKeyboardOpen';
 
-const CLOSE_UP_HEIGHT = 260;
+const CLOSE_UP_HEIGHT = 300;
+/** Leaves the fields in view above a small phone's keyboard. */
+const HEIGHT_WHILE_TYPING = 110;
 
 function cornersOf({ cornerPoints, frame }: RecognisedLine): readonly Point[] {
   if (cornerPoints?.length || !frame) return cornerPoints ?? [];
@@ -18,6 +21,15 @@ function cornersOf({ cornerPoints, frame }: RecognisedLine): readonly Point[] {
     { x: right, y: bottom },
     { x: left, y: bottom },
   ];
+}
+
+/** A polygon's `points`, moved outward so that its stroke does not cover the print. */
+function pointsAround(corners: readonly Point[], gap: number): string {
+  const outward = (corner: Point, axis: keyof Point) => {
+    const middle = corners.reduce((sum, other) => sum + other[axis], 0) / corners.length;
+    return corner[axis] + Math.sign(corner[axis] - middle) * gap;
+  };
+  return corners.map((corner) => `${outward(corner, 'x')},${outward(corner, 'y')}`).join(' ');
 }
 
 /** The part of the photo that holds these lines, with some of the paper around them. */
@@ -40,14 +52,16 @@ interface OutlinedPhotoProps {
 /** A close-up of where the values were read. A tap shows the whole photo. */
 export function OutlinedPhoto({ photo, inView, outlined }: OutlinedPhotoProps) {
   const [isWhole, setIsWhole] = useState(false);
+  const closeUpHeight = useIsKeyboardOpen() ? HEIGHT_WHILE_TYPING : CLOSE_UP_HEIGHT;
   const { x, y, width, height } = regionAround(isWhole ? [] : inView, photo);
+  const strokeWidth = Math.max(width, height) / 220;
   return (
     <Pressable
       role="button"
       aria-label={isWhole ? 'Show less of the photo' : 'Show the whole photo'}
       onPress={() => setIsWhole(!isWhole)}
       className="overflow-hidden rounded-xl bg-background-900 active:opacity-70"
-      style={isWhole ? { aspectRatio: width / height } : { height: CLOSE_UP_HEIGHT }}
+      style={isWhole ? { aspectRatio: width / height } : { height: closeUpHeight }}
     >
       <Svg width="100%" height="100%" viewBox={`${x} ${y} ${width} ${height}`}>
         <Image href={{ uri: photo.uri }} width={photo.width} height={photo.height} />
@@ -59,17 +73,17 @@ export function OutlinedPhoto({ photo, inView, outlined }: OutlinedPhotoProps) {
                 <Polygon
                   key={index}
                   testID="outline"
-                  points={corners.map((corner) => `${corner.x},${corner.y}`).join(' ')}
+                  points={pointsAround(corners, 2 * strokeWidth)}
                   fill={COLORS.primary[300]}
-                  fillOpacity={0.25}
+                  fillOpacity={0.18}
                   stroke={COLORS.primary[500]}
-                  strokeWidth={Math.max(width, height) / 200}
+                  strokeWidth={strokeWidth}
                   strokeLinejoin="round"
                 />
               ),
           )}
       </Svg>
-      <View className="absolute bottom-2 right-2 rounded-full bg-black/60 p-1.5">
+      <View className="absolute right-2 top-2 rounded-full bg-black/60 p-1.5">
         <Icon
           name={isWhole ? 'close-fullscreen' : 'open-in-full'}
           size={16}
