@@ -1,0 +1,149 @@
+// This browser has no camera, so every receipt is typed in.
+import {
+  button,
+  expect,
+  expectAccessible,
+  field,
+  heading,
+  screenshot,
+  test,
+  text,
+} from './support';
+import { typeReceipt } from './support/receipts';
+
+test('acceptance 3: $84.20 for a $48.20 check is a mismatch with both totals and no points', async ({
+  venue,
+  open,
+}) => {
+  await venue.ringUp({ number: '42', totalCents: 4820 });
+  const member = await venue.member();
+  const page = await open(member);
+  await typeReceipt(page, '42', '84.20');
+
+  await expect(heading(page, 'Mismatch')).toBeVisible();
+  await expect(text(page, /Total entered \$84.20, check total \$48.20/)).toBeVisible();
+  expect((await member.me()).balance).toBe(0);
+  await screenshot(page, 'claim-mismatch');
+  await expectAccessible(page);
+
+  await button(page, 'Use $48.20').click();
+  await expect(text(page, '+492')).toBeVisible();
+  await expect(text(page, 'Your balance is now 492')).toBeVisible();
+});
+
+test('acceptance 4: a check credited to one member is "Already claimed" for another', async ({
+  venue,
+  open,
+}) => {
+  const [first, second] = [await venue.member(), await venue.member()];
+  await first.claim(await venue.ringUp({ number: '42', totalCents: 4820 }));
+  const page = await open(second);
+  await typeReceipt(page, '42', '48,2');
+
+  await expect(text(page, 'Already claimed')).toBeVisible();
+  expect((await second.me()).balance).toBe(0);
+  await screenshot(page, 'claim-rejected');
+  await expectAccessible(page);
+
+  await button(page, 'This is my receipt').click();
+  await expect(text(page, /A manager will look into this/)).toBeVisible();
+  expect((await second.get('/claims')).body.items).toMatchObject([{ isDisputed: true }]);
+});
+
+test('a pending claim is polled, and turns to Credited with its new tier', async ({
+  venue,
+  open,
+  page,
+}) => {
+  const check = await venue.ringUp({ number: '7', totalCents: 26_000, status: 'open' });
+  await page.clock.install();
+  await open(await venue.member());
+  await typeReceipt(page, '7', '$260');
+  await expect(text(page, /This check is still open/)).toBeVisible();
+  await screenshot(page, 'claim-pending');
+
+  await venue.ringUp({ ...check, status: 'closed' });
+  await page.clock.fastForward(30_000);
+  await expect(text(page, '+2,610')).toBeVisible({ timeout: 45_000 });
+  await expect(text(page, 'You’ve reached Silver')).toBeVisible();
+  await expect(text(page, 'Your next receipts earn 1.1×')).toBeVisible();
+  await screenshot(page, 'claim-new-tier');
+
+  await button(page, /Now in reach: 2,500 points/).click();
+  await expect(heading(page, 'Rewards')).toBeVisible();
+});
+
+test('open claims show on Home until they are corrected or dismissed', async ({ venue, open }) => {
+  const member = await venue.member();
+  await member.claim(await venue.ringUp({ number: '11', status: 'voided' }));
+  await venue.ringUp({ number: '12', totalCents: 2500 });
+  await member.claim({ number: '21', totalCents: 2500 });
+  const page = await open(member);
+  await expect(button(page, /Check #11.*Rejected/)).toBeVisible();
+  await screenshot(page, 'home-open-claims');
+
+  await button(page, /Check #21.*Pending/).click();
+  await button(page, 'Correct it').click();
+  await field(page, 'Check number').fill('12');
+  await page.getByRole('radio', { name: 'Earlier' }).click();
+  await screenshot(page, 'claim-correction');
+  await expectAccessible(page);
+  await page.getByRole('radio', { name: 'Today' }).click();
+  await button(page, 'Resubmit').click();
+  await expect(text(page, '+260').first()).toBeVisible();
+  await button(page, 'Done').click();
+
+  await button(page, 'All receipts').click();
+  await expect(button(page, /Check #12.*\+260/)).toBeVisible();
+  await screenshot(page, 'claims');
+  await button(page, /Check #11/).click();
+  await button(page, 'Dismiss').click();
+  await expect(heading(page, 'Your receipts')).toBeVisible();
+  await button(page, 'Back').click();
+  await expect(button(page, 'Scan receipt')).toBeVisible();
+  await expect(heading(page, 'Open receipts')).toBeHidden();
+});
+
+test('without a camera, the screen says why it wants one, and the form guards what is typed', async ({
+  venue,
+  open,
+}) => {
+  const page = await open(await venue.member());
+  await button(page, 'Scan receipt').click();
+  await expect(text(page, /The camera reads the check number and total/)).toBeVisible();
+  await screenshot(page, 'scan-denied');
+  await expectAccessible(page);
+
+  await button(page, 'Type it in').click();
+  await expect(field(page, 'Check number')).toBeFocused();
+  await field(page, 'Total').fill('5,000.01');
+  await button(page, 'Submit').click();
+  await expect(text(page, 'Enter the check number.')).toBeVisible();
+  await expect(text(page, 'Enter a total from $0.01 to $5,000.')).toBeVisible();
+  await expect(text(page, 'Choose the day of your visit.')).toBeVisible();
+  await screenshot(page, 'scan-typed-errors');
+
+  await button(page, 'Back').click();
+  await button(page, 'Keep editing').click();
+  await expect(field(page, 'Total')).toHaveValue('5,000.01');
+  await button(page, 'Back').click();
+  await button(page, 'Leave').click();
+  await expect(button(page, 'Scan receipt')).toBeVisible();
+});
+
+test('submitting again after a lost answer credits once', async ({ venue, open }) => {
+  await venue.ringUp({ number: '42', totalCents: 4000 });
+  const member = await venue.member();
+  const page = await open(member);
+  await page.route('**/claims', (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  await typeReceipt(page, '42', '40');
+  await expect(text(page, /could not be reached/)).toBeVisible();
+  await screenshot(page, 'scan-unanswered');
+
+  await page.goto('/app/');
+  await button(page, 'Review and submit Check #42').click();
+  await button(page, 'Submit').click();
+  await expect(text(page, '+410').first()).toBeVisible();
+  expect((await member.get('/claims')).body.items).toHaveLength(1);
+  expect((await member.me()).balance).toBe(410);
+});

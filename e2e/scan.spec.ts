@@ -1,0 +1,169 @@
+import { join } from 'node:path';
+import type { Page } from '@playwright/test';
+import sharp from 'sharp';
+import { loadSamples } from '../bench/receipt-samples';
+import { sharedData } from '../server/test/support/shared-data';
+import {
+  button,
+  expect,
+  expectAccessible,
+  field,
+  heading,
+  screenshot,
+  test,
+  text,
+} from './support';
+import { fakeCamera } from './support/camera';
+import { printOnRegister } from './support/receipts';
+
+const camera = fakeCamera();
+test.use({ launchOptions: camera.launchOptions });
+test.setTimeout(300_000);
+
+/** Five that are read right. The scan benchmark gives the share among all. */
+const REAL_PHOTOS = ['1001', '1003', '1005', '1011', '1014'];
+const READING = { timeout: 120_000 };
+
+async function photograph(page: Page, picture: string | Buffer) {
+  await camera.show(picture);
+  await button(page, 'Scan receipt').click();
+  await button(page, 'Take photo').click();
+  await expect(heading(page, 'Check your receipt')).toBeVisible(READING);
+}
+
+async function openRegister(register: Page) {
+  await register.goto('/demo/register');
+  return register;
+}
+
+test('acceptance 2: a Silver member scans a printed $40.00 check in three taps, and earns 450', async ({
+  venue,
+  open,
+  newPhone,
+}) => {
+  const register = await openRegister(await newPhone());
+  await camera.show(await printOnRegister(register, '4817', '40'));
+  await screenshot(register, 'register');
+  await expectAccessible(register);
+  const member = await venue.member({ tier: 'silver', balance: 640 });
+  const page = await open(member);
+
+  await button(page, 'Scan receipt').tap();
+  await expect(button(page, 'Take photo')).toBeEnabled();
+  await screenshot(page, 'scan-camera');
+  await button(page, 'Take photo').tap();
+  await expect(field(page, 'Check number')).toHaveValue('4817', READING);
+  await expect(field(page, 'Total')).toHaveValue('40.00');
+  await expect(page.getByRole('radio', { name: 'Today' })).toBeChecked();
+  await expect(page.getByTestId('outline')).toHaveCount(3);
+  await screenshot(page, 'scan-confirm');
+  await expectAccessible(page);
+  await button(page, 'Submit').tap();
+
+  await expect(text(page, '$40.00 × 10 × 1.1 = 440, plus 10 for the visit')).toBeVisible();
+  await expect(text(page, '+450')).toBeVisible();
+  await expect(text(page, 'Your balance is now 1,090')).toBeVisible();
+  await expect(button(page, /\$10 off.*Now in reach/)).toBeVisible();
+  await screenshot(page, 'claim-credited');
+  await expectAccessible(page);
+
+  await button(page, 'Done').click();
+  await expect(text(page, '+10').first()).toBeVisible();
+  await text(page, '+440').click();
+  await expect(page.getByLabel('Your photo of the receipt')).toBeVisible();
+  await expect(text(page, /Your balance is now/)).toBeHidden();
+  await screenshot(page, 'claim-from-history');
+});
+
+test('five real photos are read and credited with nothing typed', async ({ venue, open }) => {
+  const folder = sharedData('receipts');
+  test.skip(!folder, 'The real receipts are not here.');
+  const labels = loadSamples(folder!, 'lines.jsonl')
+    .map(({ label }) => label)
+    .filter(({ id }) => REAL_PHOTOS.includes(id))
+    .sort((a, b) => a.date!.localeCompare(b.date!));
+
+  expect(labels).toHaveLength(5);
+
+  for (const { id, date, checkNumber, totalCents } of labels) {
+    await venue.setClock(`${date}T23:00:00Z`);
+    await venue.ringUp({ number: checkNumber, totalCents });
+    const member = await venue.member();
+    const page = await open(member);
+    await photograph(page, join(folder!, 'photos', `${id}.jpg`));
+    await button(page, 'Submit').click();
+    await expect(heading(page, 'Credited'), `photo ${id}`).toBeVisible();
+    expect((await member.me()).balance).toBe(Math.floor(totalCents! / 10) + 10);
+  }
+});
+
+test('a chosen photo is turned upright, and a blank or old one says so', async ({
+  venue,
+  open,
+  newPhone,
+}) => {
+  const receipt = await printOnRegister(await openRegister(await newPhone()), '73', '1,048.20');
+  await camera.show(receipt);
+  await venue.advance(15 * 86_400_000);
+  const page = await open(await venue.member(), '/scan');
+
+  async function choose(buffer: Buffer) {
+    const choosing = page.waitForEvent('filechooser');
+    await button(page, 'Choose a photo').click();
+    await (await choosing).setFiles({ name: 'receipt.png', mimeType: 'image/png', buffer });
+  }
+
+  await choose(Buffer.from('not a picture'));
+  await expect(text(page, /That did not give a picture/)).toBeVisible();
+
+  for (const degrees of [90, 180, 270]) {
+    await choose(await sharp(receipt).rotate(degrees).toBuffer());
+    await expect(field(page, 'Total'), `turned by ${degrees}`).toHaveValue('1048.20', READING);
+    await expect(field(page, 'Check number')).toHaveValue('73');
+    await expect(text(page, 'This receipt is dated Wed, Mar 3, 2027')).toBeVisible();
+    await screenshot(page, 'scan-too-old');
+    await button(page, 'Retake').click();
+  }
+
+  await choose(await sharp(receipt).linear(0, 200).toBuffer());
+  await expect(text(page, 'No text in this photo')).toBeVisible(READING);
+  await expect(field(page, 'Total')).toHaveValue('');
+  await expect(field(page, 'Check number')).toBeFocused();
+  await screenshot(page, 'scan-blank');
+});
+
+test('a scan outlasts a dropped connection and a reload, and waits for the member', async ({
+  venue,
+  open,
+  newPhone,
+  context,
+}) => {
+  const receipt = await printOnRegister(await openRegister(await newPhone()), '512', '48.20');
+  const member = await venue.member();
+  const page = await open(member);
+  await photograph(page, receipt);
+
+  await context.setOffline(true);
+  await expect(text(page, /Saved on this device/)).toBeVisible();
+  await screenshot(page, 'scan-offline');
+  await button(page, 'Submit later').click();
+  await expect(text(page, /Not submitted · \$48.20/)).toBeVisible();
+  await context.setOffline(false);
+  await page.reload();
+
+  await expect(button(page, 'Review and submit Check #512')).toBeVisible();
+  await screenshot(page, 'home-draft');
+  await expectAccessible(page);
+  expect((await member.get('/claims')).body.items).toEqual([]);
+
+  await button(page, 'Review and submit Check #512').click();
+  await expect(button(page, 'Show the whole photo')).toBeVisible();
+  await button(page, 'Submit').click();
+  await expect(heading(page, 'Credited')).toBeVisible();
+  await expect
+    .poll(async () => (await member.get('/claims')).body.items[0].imagePath)
+    .not.toBeNull();
+  await button(page, 'Done').click();
+  await expect(button(page, 'Scan receipt')).toBeVisible();
+  await expect(text(page, /Not submitted/)).toBeHidden();
+});

@@ -1,0 +1,151 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { execFileSync } from 'node:child_process';
+import { printed, turned } from '../../domain/test/support/printed-receipt';
+import { haptics } from '@/services/haptics';
+import { launchApp, press, restartApp, serveVenue, setOnline, type, venue } from './support/app';
+import { camera, files } from './support/camera';
+
+serveVenue();
+
+const receipt = (number: string) =>
+  printed(
+    'The Copper Kettle',
+    `Check ${number}|03/03/2027`,
+    'Short Rib|37.00',
+    'Subtotal|37.00',
+    'Tax|3.00',
+    'Total|40.00',
+    'Cash|50.00',
+    'Change|10.00',
+  );
+
+async function showCameraACheck() {
+  const { number } = await venue.ringUp({ totalCents: 4000 });
+  camera.sees = { width: 3000, height: 4000, linesAt: { 0: receipt(number) } };
+  return number;
+}
+
+async function photograph() {
+  await press('Scan receipt');
+  await press('Take photo');
+  await screen.findByText('Check your receipt');
+}
+
+const photosOnDevice = () => [...files.keys()].filter((uri) => uri.endsWith('.jpg'));
+
+beforeAll(() => {
+  const draw = `require('sharp')({ create: { width: 8, height: 8, channels: 3, background: 'white' } }).jpeg().pipe(process.stdout)`;
+  camera.jpeg = new Uint8Array(execFileSync(process.execPath, ['-e', draw]));
+});
+
+beforeEach(() => {
+  files.clear();
+  Object.assign(camera, { isAllowed: true, canAskAgain: true });
+});
+
+test('three taps credit a receipt; its shrunk photo is uploaded and then leaves the phone', async () => {
+  const felt = jest.spyOn(haptics, 'success');
+  const number = await showCameraACheck();
+  const member = await venue.member({ tier: 'silver' });
+  await launchApp(member);
+  await photograph();
+
+  expect(screen.getByLabelText('Check number')).toHaveDisplayValue(number);
+  expect(screen.getByLabelText('Total')).toHaveDisplayValue('40.00');
+  expect(screen.getByRole('radio', { name: 'Today' })).toBeChecked();
+  expect(files.get(photosOnDevice().at(-1)!)?.picture).toMatchObject({ width: 1500, height: 2000 });
+  await press('Submit');
+
+  await screen.findByText('$40.00 × 10 × 1.1 = 440, plus 10 for the visit');
+  await screen.findByText('+450');
+  await screen.findByText('Your balance is now 450');
+  expect(felt).toHaveBeenCalledTimes(1);
+  await waitFor(async () =>
+    expect((await member.get('/claims')).body.items[0].imagePath).not.toBeNull(),
+  );
+  expect(photosOnDevice()).toEqual([]);
+});
+
+test('a sideways photo is turned, and a runner-up total is one tap away', async () => {
+  const upright = printed(
+    'Check 77|03/02/2027',
+    'Food Total|31.00',
+    'Total|40.00',
+    'Amount Due|42.00',
+  );
+  camera.sees = { width: 4000, height: 3000, linesAt: { 0: turned(upright, 90), 270: upright } };
+  await launchApp(await venue.member(), '/scan');
+  await press('Choose a photo');
+
+  expect(await screen.findByRole('radio', { name: 'Yesterday' })).toBeChecked();
+  expect(files.get(photosOnDevice().at(-1)!)?.picture).toMatchObject({ turn: 270, height: 2000 });
+  const [runnerUp] = screen.getAllByRole('button', { name: /as the total/ });
+  const [, amount] = /\$([\d.]+)/.exec(
+    runnerUp.props.accessibilityLabel ?? runnerUp.props['aria-label'],
+  )!;
+  await press(`Use $${amount} as the total`);
+  expect(screen.getByLabelText('Total')).toHaveDisplayValue(amount);
+});
+
+test('what is not on the photo is left empty, and the date is not taken to be today', async () => {
+  camera.sees = { width: 3000, height: 4000, linesAt: { 0: printed('Tax|3.00', 'Total|40.00') } };
+  await launchApp(await venue.member());
+  await photograph();
+
+  expect(screen.getByLabelText('Check number')).toHaveDisplayValue('');
+  expect(screen.getByLabelText('Check number').props.autoFocus).toBe(true);
+  await press('Submit');
+  await screen.findByText('Choose the day of your visit.');
+});
+
+test('a scan cut off from the venue survives a restart, and is sent only when the member says', async () => {
+  const number = await showCameraACheck();
+  const member = await venue.member();
+  await launchApp(member);
+  await photograph();
+  await setOnline(false);
+  await type('Total', '4.00');
+  await restartApp();
+
+  await screen.findByText(/Not submitted · \$4.00/);
+  expect(photosOnDevice()).toEqual([expect.stringContaining('/documents/')]);
+  await setOnline(true);
+  await press(`Review and submit Check #${number}`);
+  await screen.findByRole('button', { name: 'Show the whole photo' });
+  expect((await member.get('/claims')).body.items).toEqual([]);
+
+  await press('Submit');
+  await press('Use $40.00');
+  await screen.findByText('Your balance is now 410');
+  expect(photosOnDevice()).toEqual([]);
+});
+
+test.each([
+  ['discarding it', async () => [await press(/^Discard Check/), await press('Discard')]],
+  [
+    'being signed out',
+    async (member: any) => [await member.post('/auth/logout'), await setOnline(true)],
+  ],
+])('%s erases a draft and its photo', async (_, erase) => {
+  await showCameraACheck();
+  const member = await venue.member();
+  await launchApp(member);
+  await photograph();
+  await setOnline(false);
+  await press('Submit later');
+  await screen.findByText(/Not submitted/);
+
+  await erase(member);
+  await waitFor(() => expect(photosOnDevice()).toEqual([]));
+  expect(screen.queryByText(/Not submitted/)).toBeNull();
+});
+
+test('a camera that is denied for good is explained, with Settings and typing offered', async () => {
+  Object.assign(camera, { isAllowed: false, canAskAgain: false });
+  await launchApp(await venue.member(), '/scan');
+
+  await screen.findByText(/The camera reads the check number and total/);
+  expect(screen.getByRole('button', { name: 'Open Settings' })).toBeEnabled();
+  await press('Type it in');
+  await screen.findByText('Enter your receipt');
+});
