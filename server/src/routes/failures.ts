@@ -33,7 +33,7 @@ export function answerFailure(
   reply: FastifyReply,
 ) {
   const [status, body] = describe(error);
-  if (status >= 500)
+  if (status >= 500 && !(error instanceof Refusal))
     request.log.error({ err: error, route: request.routeOptions.url }, 'Request failed');
   return reply.code(status).type('application/json').send(body);
 }
