@@ -1,0 +1,236 @@
+import type { Page } from '@playwright/test';
+import { readFile } from 'node:fs/promises';
+import sharp from 'sharp';
+import { creditedClaim, dispute, heldClaim } from '../server/test/support/desk';
+import {
+  button,
+  expect,
+  expectAccessible,
+  field,
+  heading,
+  screenshot,
+  test,
+  text,
+} from './support';
+
+const DAY_MS = 86_400_000;
+const LONG_NAME = 'Maximiliana Wolfeschlegelsteinhausenbergerdorff-Featherstonehaugh';
+
+const confirm = (page: Page, name: string) =>
+  page.getByRole('dialog').getByRole('button', { name, exact: true }).click();
+
+function receiptPhoto(lines: string[]) {
+  const rows = lines.map((line, n) => `<text x="70" y="${120 + n * 64}">${line}</text>`).join('');
+  const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="480" height="860">
+    <rect width="480" height="860" fill="#5b4636"/><rect x="40" y="40" width="400" height="780" fill="#fafafa"/>
+    <g font-family="monospace" font-size="30" xml:space="preserve">${rows}</g></svg>`;
+  return sharp(Buffer.from(svg)).jpeg().toBuffer();
+}
+
+async function look(page: Page, name: string) {
+  await screenshot(page, `desk-${name}`);
+  await expectAccessible(page);
+}
+
+test('a guesser lands on the held list, and sees the rejection', async ({
+  venue,
+  open,
+  newPhone,
+}) => {
+  const guesser = await venue.member({ name: 'Sample Guesser' });
+  const manager = await venue.member({ name: 'Sample Manager', role: 'manager' });
+  const desk = await open(manager, '/manage/claims');
+  await expect(text(desk, /^Nothing needs a decision/)).toBeVisible();
+
+  const { claim } = await heldClaim(venue, guesser, { number: '42', totalCents: 31_280 });
+  const phone = await open(guesser, `/claim/${claim.id}`, await newPhone());
+  await expect(text(phone, /A manager will confirm this receipt/)).toBeVisible();
+
+  await desk.reload();
+  await button(desk, /Check #42.*Held/s).click();
+  await expect(text(desk, 'Held as a possible guess')).toBeVisible();
+  await expect(text(desk, 'This claim has no photo.')).toBeVisible();
+  await look(desk, 'held');
+
+  await button(desk, 'Reject').click();
+  await confirm(desk, 'Reject');
+  await expect(text(desk, 'Give a reason. It is kept with your name.')).toBeVisible();
+  await look(desk, 'reject');
+  await field(desk, 'Reason').fill('Could not show a receipt');
+  await confirm(desk, 'Reject');
+  await expect(text(desk, /^By Sample Manager/)).toBeVisible();
+
+  await button(desk, 'Back').click();
+  await expect(text(desk, /^Nothing needs a decision/)).toBeVisible();
+  await desk.getByRole('radio', { name: 'Done' }).click();
+  await expect(text(desk, 'Could not show a receipt')).toBeVisible();
+  await look(desk, 'done');
+
+  await phone.reload();
+  await expect(text(phone, 'A manager could not confirm this receipt.')).toBeVisible();
+  expect((await guesser.me()).balance).toBe(0);
+});
+
+test('a refund becomes a reversal, which stops at zero', async ({ venue, open, context }) => {
+  const member = await venue.member({ name: 'Sample Diner' });
+  const manager = await venue.member({ role: 'manager' });
+  const { check, claim } = await creditedClaim(venue, member, { number: '7', totalCents: 9240 });
+  await member.post('/redemptions', { stepId: 'step-1' });
+  await venue.ringUp({ ...check, refundedCents: 9240 });
+
+  const page = await open(manager, '/manage/overview');
+  await button(page, /1 claim needs a decision/).click();
+  await button(page, /Check #7.*Refunded/s).click();
+  await expect(text(page, 'Refunded after its credit')).toBeVisible();
+  await context.setOffline(true);
+  await expect(button(page, 'Reverse credit')).toBeDisabled();
+  await context.setOffline(false);
+
+  await button(page, 'Reverse credit').click();
+  await expect(text(page, /has only 434 of the 934 points left/)).toBeVisible();
+  await look(page, 'reverse');
+  await confirm(page, 'Reverse credit');
+  await expect(text(page, 'Its points were taken back.')).toBeVisible();
+  await expect(text(page, '−434')).toBeVisible();
+  await expect(button(page, 'Reverse credit')).toHaveCount(0);
+  await look(page, 'reversed');
+
+  await open(member, `/claim/${claim.id}`);
+  await expect(text(page, /reversed/i).first()).toBeVisible();
+  expect((await member.me()).balance).toBe(0);
+});
+
+test('a dispute shows the photo beside the record, and the check moves', async ({
+  venue,
+  open,
+}) => {
+  const server = await venue.member({ name: 'Sample Server', role: 'staff' });
+  const owner = await venue.member({ name: 'Sample Guest' });
+  const amounts = { subtotalCents: 12_560, totalCents: 13_675, tipCents: 2500 };
+  const { check } = await creditedClaim(venue, server, { number: '118', ...amounts });
+  const disputed = await dispute(owner, check);
+  const lines = [
+    'Check #118',
+    '03/03/2027',
+    '',
+    'Bay 2      80.00',
+    'Wings      21.60',
+    'Pitcher    24.00',
+    '',
+    'Subtotal  125.60',
+    'Tax        11.15',
+    'Total     136.75',
+  ];
+  await owner.put(`/claims/${disputed.id}/photo`, await receiptPhoto(lines), {
+    'content-type': 'image/jpeg',
+  });
+  await heldClaim(venue, await venue.member({ name: LONG_NAME }));
+  const partly = await creditedClaim(venue, await venue.member({ name: 'Sample Diner' }));
+  await venue.ringUp({ ...partly.check, refundedCents: 1500 });
+
+  const page = await open(await venue.member({ role: 'manager' }), '/manage/claims');
+  await expect(text(page, 'Disputed')).toBeVisible();
+  await look(page, 'claims');
+  await button(page, /Refunded/).click();
+  await expect(button(page, 'Reverse refund')).toBeVisible();
+  await look(page, 'partly-refunded');
+  await button(page, 'Back').click();
+
+  await button(page, /Check #118/).click();
+  await expect(page.locator('img[src^="blob:"]')).toBeAttached();
+  await expect(text(page, 'Staff account')).toBeAttached();
+  await look(page, 'dispute');
+  await button(page, 'Enlarge the photo').click();
+  await look(page, 'photo');
+
+  await button(page, 'Move to them').click();
+  await field(page, 'Reason').fill('Paid with their card');
+  await confirm(page, 'Move check');
+  await expect(text(page, 'Sample Guest has 1,377 points from it.')).toBeVisible();
+  expect([(await owner.me()).balance, (await server.me()).balance]).toEqual([1377, 0]);
+});
+
+test('a manager finds a check, moves it, and adjusts a balance once', async ({ venue, open }) => {
+  const owner = await venue.member({ name: LONG_NAME });
+  await creditedClaim(venue, await venue.member({ name: 'Sample Neighbour' }), { number: 'A7' });
+  await venue.ringUp({ status: 'open' });
+  const page = await open(await venue.member({ role: 'manager' }), '/manage/checks');
+  await expect(text(page, 'Open')).toBeVisible();
+  await look(page, 'checks');
+  await field(page, 'Find a check').fill('#a7');
+  await expect(text(page, 'Open')).toHaveCount(0);
+  await button(page, /Claimed by Sample Neighbour/).click();
+  await expect(heading(page, 'Claims')).toBeVisible();
+  await look(page, 'check');
+
+  await button(page, /Sample Neighbour/).click();
+  await button(page, 'Move to another member').click();
+  await field(page, 'Find a member').fill('wolfe');
+  await expect(text(page, LONG_NAME)).toBeVisible();
+  await look(page, 'pick-owner');
+  await button(page, /Maximiliana/).click();
+  await field(page, 'Reason').fill('Picked up the wrong receipt');
+  await confirm(page, 'Move check');
+  await expect(text(page, 'Check moved away')).toBeVisible();
+
+  await page.goto('/app/manage/members');
+  await expect(text(page, 'Manager account')).toBeVisible();
+  await look(page, 'members');
+  await field(page, 'Find a member').fill('maxi');
+  await expect(text(page, 'Manager account')).toHaveCount(0);
+  await button(page, /Maximiliana/).click();
+  await button(page, 'Adjust balance').click();
+  await page.getByRole('radio', { name: 'Remove' }).click();
+  await field(page, 'Points').fill('500');
+  await field(page, 'Reason').fill('Counted twice');
+  await confirm(page, 'Adjust');
+  await expect(text(page, 'The balance is only 410.')).toBeVisible();
+  await look(page, 'adjust');
+
+  // The server acts, but its answer is lost.
+  await field(page, 'Points').fill('100');
+  await page.route('**/adjustments', (route) => route.fetch().then(() => route.abort()), {
+    times: 1,
+  });
+  await confirm(page, 'Adjust');
+  await expect(text(page, /could not be reached/)).toBeVisible();
+  await confirm(page, 'Adjust');
+  await expect(text(page, '310 points')).toBeVisible();
+  expect((await owner.me()).balance).toBe(310);
+  await look(page, 'member');
+  await page.getByRole('radio', { name: 'Changes' }).click();
+  await text(page, 'Counted twice').scrollIntoViewIfNeeded();
+  await look(page, 'member-changes');
+});
+
+test('the overview charts the claims, marks staff and exports the ledger', async ({
+  venue,
+  open,
+}) => {
+  const manager = await venue.member({ role: 'manager' });
+  const server = await venue.member({ name: 'Sample Server', role: 'staff' });
+  const guest = await venue.member({ name: '=SUM(A1)' });
+  for (const receipts of [1, 3, 2, 4]) {
+    await venue.advance(2 * DAY_MS);
+    for (let n = 0; n < receipts; n += 1) await creditedClaim(venue, server);
+    await guest.claim(await venue.ringUp(), receipts > 2 ? { enteredTotalCents: 4010 } : {});
+  }
+  await guest.claim({ number: '999', totalCents: 100 });
+
+  const page = await open(manager, '/manage/overview');
+  await expect(
+    page.getByRole('img', { name: /^15 claims from .* 6 on the busiest day$/ }),
+  ).toBeVisible();
+  await expect(button(page, /Sample Server.*10 receipts.*Staff account/s)).toBeAttached();
+  await look(page, 'overview');
+  await button(page, 'Show each day').click();
+  await expect(text(page, '4 credited, 1 pending, 1 mismatch')).toBeVisible();
+
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    button(page, 'Export').click(),
+  ]);
+  expect(download.suggestedFilename()).toBe('ledger-2027-03-11.csv');
+  expect(await readFile(await download.path(), 'utf8')).toContain(",'=SUM(A1),receipt,400,");
+  await look(page, 'overview-end');
+});
