@@ -132,12 +132,12 @@ test('a dispute shows the photo beside the record, and the check moves', async (
   await expect(text(page, 'Disputed')).toBeVisible();
   await look(page, 'claims');
   await button(page, /Refunded/).click();
-  await expect(button(page, 'Reverse refund')).toBeVisible();
+  await expect(button(page, 'Reverse that part')).toBeVisible();
   await look(page, 'partly-refunded');
   await button(page, 'Back').click();
 
   await button(page, /Check #118/).click();
-  await expect(page.locator('img[src^="blob:"]')).toBeAttached();
+  await expect(button(page, 'Enlarge the photo').locator('img')).toBeAttached();
   await expect(text(page, 'Staff account')).toBeAttached();
   await look(page, 'dispute');
   await button(page, 'Enlarge the photo').click();

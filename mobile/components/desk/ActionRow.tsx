@@ -38,7 +38,7 @@ export function ActionRow({ action, within }: ActionRowProps) {
     >
       {!!note && <Text size="sm">{note}</Text>}
       <Text size="sm" tone="muted">
-        {`By ${actor.name} · ${formatDayAndTime(action.createdAtLocal)}`}
+        {`By ${actor.name}\n${formatDayAndTime(action.createdAtLocal)}`}
       </Text>
     </CardRow>
   );

@@ -10,9 +10,9 @@ function whyReviewed({ claim, check, recentMisses }: ClaimCase) {
   const { name } = claim.member;
   if (claim.review === 'held') {
     const cause = check.exposedAtLocal
-      ? `A wrong total revealed the right one on ${formatDayAndTime(check.exposedAtLocal)}.`
+      ? `A mismatch revealed this total on ${formatDayAndTime(check.exposedAtLocal)}.`
       : `${name} has entered ${missesText(recentMisses)}.`;
-    const advice = check.status === 'open' ? 'The check has been reopened.' : 'Look for a receipt.';
+    const advice = check.status === 'open' ? 'It can be approved once the register closes the check again.' : 'Approve it only if the photo or the paper receipt matches.';
     return { title: 'Held as a possible guess', message: `${cause} ${advice}` };
   }
   if (claim.review === 'disputed') {
@@ -25,7 +25,7 @@ function whyReviewed({ claim, check, recentMisses }: ClaimCase) {
     ? { title: 'Voided after its credit', message: `The register voided this check. ${earned}` }
     : {
         title: 'Refunded after its credit',
-        message: `The venue kept ${formatCents(Math.max(0, check.totalCents - check.refundedCents))} of this check. ${earned}`,
+        message: `${formatCents(check.refundedCents)} of ${formatCents(check.totalCents)} was refunded. ${earned}`,
       };
 }
 

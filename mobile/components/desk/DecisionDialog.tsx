@@ -25,7 +25,7 @@ export const DECISION_WORDING: Record<Decision, Wording> = {
     effect: ({ name }) => `${name} is told that a manager could not confirm the receipt.`,
   },
   reverse_refund: {
-    label: 'Reverse refund',
+    label: 'Reverse that part',
     title: 'Reverse the refunded part?',
     effect: (member, points) => `${lossText(member, -points)} The rest of the check still earns.`,
   },

@@ -9,7 +9,7 @@ const signed = (points: number) => (points < 0 ? '−' : '+') + formatCount(Math
 
 function Figure({ label, value }: { label: string; value: number }) {
   return (
-    <View className="grow">
+    <View className="grow basis-32">
       <Text size="sm" tone="muted">
         {label}
       </Text>

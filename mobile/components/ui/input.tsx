@@ -42,7 +42,7 @@ export function Input({
       <InputRoot.Input
         // The factory types its ref as the props rather than as the instance.
         ref={ref as Ref<TextInputProps>}
-        placeholderTextColor={COLORS.typography[400]}
+        placeholderTextColor={COLORS.typography[500]}
         maxFontSizeMultiplier={2}
         textAlignVertical={props.multiline ? 'top' : 'center'}
         // No line height: iOS would push the text off centre.
