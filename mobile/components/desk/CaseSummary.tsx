@@ -12,7 +12,10 @@ function whyReviewed({ claim, check, recentMisses }: ClaimCase) {
     const cause = check.exposedAtLocal
       ? `A mismatch revealed this total on ${formatDayAndTime(check.exposedAtLocal)}.`
       : `${name} has entered ${missesText(recentMisses)}.`;
-    const advice = check.status === 'open' ? 'It can be approved once the register closes the check again.' : 'Approve it only if the photo or the paper receipt matches.';
+    const advice =
+      check.status === 'open'
+        ? 'It can be approved once the register closes the check again.'
+        : 'Approve it only if the photo or the paper receipt matches.';
     return { title: 'Held as a possible guess', message: `${cause} ${advice}` };
   }
   if (claim.review === 'disputed') {

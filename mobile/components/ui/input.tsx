@@ -42,11 +42,11 @@ export function Input({
       <InputRoot.Input
         // The factory types its ref as the props rather than as the instance.
         ref={ref as Ref<TextInputProps>}
-        placeholderTextColor={COLORS.typography[500]}
+        placeholderTextColor={COLORS.typography[400]}
         maxFontSizeMultiplier={2}
         textAlignVertical={props.multiline ? 'top' : 'center'}
-        // No line height: iOS would push the text off centre.
-        className={`min-w-0 flex-1 py-3 font-normal text-[1rem] text-typography-900 web:outline-none ${props.multiline ? 'min-h-24' : ''}`}
+        // No line height: iOS would push the text off centre. The web's reset greys an empty input.
+        className={`min-w-0 flex-1 py-3 font-normal text-[1rem] text-typography-900 web:!text-typography-900 web:outline-none ${props.multiline ? 'min-h-24' : ''}`}
         onFocus={(event) => {
           setIsFocused(true);
           onFocus?.(event);

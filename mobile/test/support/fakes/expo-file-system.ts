@@ -20,6 +20,13 @@ jest.mock('expo-file-system', () => {
   }
 
   class File extends Entry {
+    static async downloadFileAsync(url: string, file: File, { headers = {} } = {}) {
+      const { data } = await jest
+        .requireActual('axios')
+        .get(url, { headers, responseType: 'arraybuffer' });
+      file.write(data);
+      return file;
+    }
     write(content: string | Uint8Array, { encoding = 'utf8' as BufferEncoding } = {}) {
       const bytes = typeof content === 'string' ? Buffer.from(content, encoding) : content;
       files.set(this.uri, { bytes });

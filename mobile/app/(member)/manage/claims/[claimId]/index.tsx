@@ -65,19 +65,23 @@ export default function ClaimCaseScreen() {
   const claim = query.currentData?.claim;
 
   return (
-    <Screen
-      title={claim ? checkTitle(claim.checkNumber) : 'Claim'}
-      subtitle={claim && `Claimed ${formatDayAndTime(claim.createdAtLocal)}`}
-      footer={answers.length > 0 && <ButtonRow buttons={answers} />}
-    >
-      <QueryState query={query}>{(claimCase) => <CaseDetails claimCase={claimCase} />}</QueryState>
-      {others.length > 0 && (
-        <>
-          <SectionTitle title="Wrongly credited?" />
-          <ButtonRow buttons={others} />
-        </>
-      )}
+    <>
+      <Screen
+        title={claim ? checkTitle(claim.checkNumber) : 'Claim'}
+        subtitle={claim && `Claimed ${formatDayAndTime(claim.createdAtLocal)}`}
+        footer={answers.length > 0 && <ButtonRow buttons={answers} />}
+      >
+        <QueryState query={query}>
+          {(claimCase) => <CaseDetails claimCase={claimCase} />}
+        </QueryState>
+        {others.length > 0 && (
+          <>
+            <SectionTitle title="Wrongly credited?" />
+            <ButtonRow buttons={others} />
+          </>
+        )}
+      </Screen>
       {dialog}
-    </Screen>
+    </>
   );
 }
