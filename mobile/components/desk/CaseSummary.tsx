@@ -24,12 +24,18 @@ function whyReviewed({ claim, check, recentMisses }: ClaimCase) {
     return { title: 'Disputed', message };
   }
   const earned = `${name} has ${countOf(claim.points, 'point')} from it.`;
-  return check.status === 'voided'
-    ? { title: 'Voided after its credit', message: `The register voided this check. ${earned}` }
-    : {
-        title: 'Refunded after its credit',
-        message: `${formatCents(check.refundedCents)} of ${formatCents(check.totalCents)} was refunded. ${earned}`,
-      };
+  const [total, refund] = [check.totalCents, check.refundedCents].map(formatCents);
+  if (check.status === 'voided') {
+    return {
+      title: 'Voided after its credit',
+      message: `The register voided this check. ${earned}`,
+    };
+  }
+  const change =
+    check.refundedCents > 0
+      ? `${refund} of ${total} was refunded.`
+      : `The register lowered the total to ${total}.`;
+  return { title: 'Refunded after its credit', message: `${change} ${earned}` };
 }
 
 /** Why a claim needs a person, or else how it ended. */

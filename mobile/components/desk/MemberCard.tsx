@@ -1,6 +1,6 @@
 import type { deskRoutes } from '@loyalty/domain/api/desk';
 import type { RouteOutput } from '@loyalty/domain/api/route';
-import { formatDayWithYear, MONTH_NAMES } from '@loyalty/domain/calendar';
+import { formatDayWithYear } from '@loyalty/domain/calendar';
 import { formatCents } from '@loyalty/domain/money';
 import { SPEND_WINDOW_DAYS } from '@loyalty/domain/tiers';
 import { GUESSING } from '@loyalty/domain/verdict';
@@ -19,7 +19,7 @@ import { countOf } from './wording';
 export function MemberCard({ member }: { member: RouteOutput<typeof deskRoutes.member> }) {
   const [isAdjusting, setIsAdjusting] = useState(false);
   const isSelf = useMeQuery().data?.id === member.id;
-  const { email, birthday, recentMisses, isDeleted } = member;
+  const { email, recentMisses, isDeleted } = member;
 
   return (
     <Card>
@@ -32,9 +32,6 @@ export function MemberCard({ member }: { member: RouteOutput<typeof deskRoutes.m
       </View>
       <View className="gap-1.5">
         {!!email && <Fact label="E-mail" value={email} />}
-        {birthday && (
-          <Fact label="Birthday" value={`${MONTH_NAMES[birthday.month - 1]} ${birthday.day}`} />
-        )}
         {!isDeleted && <Fact label="Referral code" value={member.referralCode} />}
         <Fact label="Joined" value={formatDayWithYear(member.createdAtLocal)} />
         <Fact
