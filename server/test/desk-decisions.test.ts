@@ -1,7 +1,7 @@
 import { DAY_MS, MINUTE_MS } from '@loyalty/domain/calendar';
 import { describe, expect, test } from 'vitest';
 import { creditedClaim, dispute, heldClaim } from './support/desk';
-import { startDesk, statusesOf } from './support/desk-venue';
+import { deleteAccount, startDesk, statusesOf } from './support/desk-venue';
 import { atOnce } from './support/venue';
 
 describe('a held claim', () => {
@@ -170,8 +170,9 @@ describe('a refund after a credit', () => {
   });
 
   test('leaves the list with a deleted member', async () => {
-    const { desk, member, claim, markDeleted } = await refunded({ status: 'voided' });
-    await markDeleted(member);
+    const { desk, member, claim, refund } = await refunded({ refundedCents: 100 });
+    await deleteAccount(member);
+    await refund({ status: 'voided' });
     expect(await desk.reviews()).toEqual([]);
     expect((await desk.view(claim)).offers).toEqual([]);
     expect((await desk.decide(claim, 'reverse')).body.code).toBe('member_deleted');

@@ -5,7 +5,7 @@ import { expect, test } from 'vitest';
 import { seedDesk } from '../src/demo/desk';
 import { postPoints } from '../src/services/ledger';
 import { creditedClaim, dispute } from './support/desk';
-import { startDesk } from './support/desk-venue';
+import { deleteAccount, startDesk } from './support/desk-venue';
 
 test('every route of the desk is closed to staff', async () => {
   const { venue } = await startDesk();
@@ -16,7 +16,7 @@ test('every route of the desk is closed to staff', async () => {
 });
 
 test('a member is found by name, last name, e-mail or code, and a deleted one is not', async () => {
-  const { venue, desk, markDeleted } = await startDesk();
+  const { venue, desk } = await startDesk();
   const sought = await venue.member({ name: 'Zoë van Öster' });
   await venue.member({ name: 'Bar Staff', role: 'staff' });
   const names = async (query: Record<string, string>) =>
@@ -38,7 +38,7 @@ test('a member is found by name, last name, e-mail or code, and a deleted one is
   expect(await names({ limit: '2' })).toEqual(['Bar Staff', 'Zoë van Öster']);
   expect(await names({ filter: 'staff' })).toEqual(['Bar Staff', 'First Manager']);
 
-  await markDeleted(sought);
+  await deleteAccount(sought);
   expect(await names({ search: 'zoe' })).toEqual([]);
   expect((await desk.get(`/manage/members/${sought.id}`)).body).toMatchObject({
     name: 'Deleted member',
@@ -90,7 +90,7 @@ test('a claim whose check has not arrived can be opened, with nothing to decide'
 });
 
 test('the export holds every entry in order, in venue time, with numbers left as numbers', async () => {
-  const { venue, desk, member, markDeleted } = await startDesk();
+  const { venue, desk, member } = await startDesk();
   const postings = Array.from({ length: 999 }, (_, n) => ({
     type: 'party' as const,
     points: n + 1,
@@ -99,7 +99,7 @@ test('the export holds every entry in order, in venue time, with numbers left as
   }));
   await venue.ctx.db.write((tx) => postPoints(venue.ctx, tx, member.id, postings));
   await desk.adjust(member, -250);
-  await markDeleted(member);
+  await deleteAccount(member);
 
   const { body, headers } = await desk.get('/manage/ledger.csv');
   expect(headers.get('content-disposition')).toContain('ledger-2027-03-03.csv');

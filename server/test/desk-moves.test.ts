@@ -1,7 +1,7 @@
 import { MINUTE_MS } from '@loyalty/domain/calendar';
 import { describe, expect, test } from 'vitest';
 import { creditedClaim, dispute, heldClaim } from './support/desk';
-import { startDesk, statusesOf } from './support/desk-venue';
+import { deleteAccount, startDesk, statusesOf } from './support/desk-venue';
 import { atOnce } from './support/venue';
 
 describe('moving a check', () => {
@@ -84,9 +84,9 @@ describe('moving a check', () => {
   });
 
   test('works from a deleted account, keeping no note on it, but not to one', async () => {
-    const { venue, desk, member, markDeleted } = await startDesk();
+    const { venue, desk, member } = await startDesk();
     const { claim } = await creditedClaim(venue, member);
-    await markDeleted(member);
+    await deleteAccount(member);
     const moved = (await desk.move(claim, await venue.member())).body.claim;
 
     expect(moved.points).toBe(410);
@@ -140,7 +140,7 @@ describe('adjusting a balance', () => {
   });
 
   test('refuses a bad amount, no reason, and a missing or deleted member', async () => {
-    const { desk, member, markDeleted } = await startDesk();
+    const { desk, member } = await startDesk();
     for (const points of [0, 1.5, 100_001])
       expect((await desk.adjust(member, points)).status).toBe(400);
     const unexplained = { direction: 'add', points: 5, note: '' };
@@ -148,7 +148,7 @@ describe('adjusting a balance', () => {
       400,
     );
     expect((await desk.adjust({ id: 'nobody' }, 5)).status).toBe(404);
-    await markDeleted(member);
+    await deleteAccount(member);
     expect((await desk.adjust(member, 5)).body.code).toBe('member_deleted');
   });
 });

@@ -4,13 +4,13 @@ import { newId } from '../src/database/ids';
 import { refreshTally } from '../src/services/desk/tally';
 import { postPoints } from '../src/services/ledger';
 import { creditedClaim, heldClaim } from './support/desk';
-import { startDesk } from './support/desk-venue';
+import { deleteAccount, startDesk } from './support/desk-venue';
 import { atOnce } from './support/venue';
 
 const NONE = { credited: 0, pending: 0, mismatch: 0, rejected: 0 };
 
 test('points add up, and a code that lapses was never redeemed', async () => {
-  const { venue, desk, member, markDeleted } = await startDesk();
+  const { venue, desk, member } = await startDesk();
   await creditedClaim(venue, member, { totalCents: 20_000 });
   await member.post('/redemptions', { stepId: 'step-2' });
   await venue.advance(16 * MINUTE_MS);
@@ -18,7 +18,7 @@ test('points add up, and a code that lapses was never redeemed', async () => {
   await desk.adjust(member, -10);
   const leaver = await venue.member();
   await creditedClaim(venue, leaver);
-  await markDeleted(leaver);
+  await deleteAccount(leaver);
 
   expect(await desk.overview()).toMatchObject({
     members: 2,

@@ -3,6 +3,7 @@ import { useEffect, useState } from 'react';
 import { IconButton } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';
 import { Input } from '@/components/ui/input';
+import { useDebounced } from '@/hooks/useDebounced';
 
 const PAUSE_MS = 200;
 
@@ -15,10 +16,8 @@ interface SearchBoxProps {
 
 export function SearchBox({ label, onSearch, ...input }: SearchBoxProps) {
   const [text, setText] = useState('');
-  useEffect(() => {
-    const pause = setTimeout(() => onSearch(text.trim()), PAUSE_MS);
-    return () => clearTimeout(pause);
-  }, [text, onSearch]);
+  const search = useDebounced(text.trim(), PAUSE_MS);
+  useEffect(() => onSearch(search), [search, onSearch]);
 
   return (
     <Input

@@ -1,3 +1,5 @@
+import { expect } from 'vitest';
+import type { TestMember } from './client';
 import { atDesk } from './desk';
 import { startVenue } from './venue';
 
@@ -7,14 +9,12 @@ export async function startDesk() {
   const newManager = async (name: string) => atDesk(await venue.member({ role: 'manager', name }));
   const desk = await newManager('First Manager');
   const member = await venue.member({ name: 'Plain Member' });
-
-  /** What account deletion leaves of the member's row. */
-  const markDeleted = ({ id }: { id: string }) =>
-    venue.ctx.db.write((tx) =>
-      tx.updateTable('members').set({ deletedAt: 1 }).where('id', '=', id).execute(),
-    );
-  return { venue, desk, member, newManager, markDeleted };
+  return { venue, desk, member, newManager };
 }
 
 export const statusesOf = (answers: { status: number }[]) =>
   answers.map(({ status }) => status).sort();
+
+export async function deleteAccount({ post, password }: TestMember) {
+  expect((await post('/me/delete', { currentPassword: password })).status).toBe(204);
+}
