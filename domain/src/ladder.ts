@@ -43,3 +43,10 @@ export function shortfallFor(
   const spendCents = Math.ceil(spendToEarn(points, hundredthsOf(multiplier)) / 100) * 100;
   return { points, spendCents };
 }
+
+/** For each of some rising marks, how much of the way from the one before `value` has come: 0 to 1. */
+export const sharesClimbed = (marks: readonly number[], value: number): number[] =>
+  marks.map((mark, index) => {
+    const from = marks[index - 1] ?? 0;
+    return value >= mark ? 1 : value <= from ? 0 : (value - from) / (mark - from);
+  });
