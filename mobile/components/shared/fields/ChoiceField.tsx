@@ -1,7 +1,8 @@
 import { useController, type FieldValues } from 'react-hook-form';
+import { View } from 'react-native';
 import { Chips, type Choice } from '@/components/ui/chips';
 import { Switch } from '@/components/ui/switch';
-import { FieldFrame, type FieldProps } from './FieldFrame';
+import { FieldError, FieldFrame, type FieldProps } from './FieldFrame';
 
 export function ChoiceField<Values extends FieldValues, Output>({
   control,
@@ -23,6 +24,11 @@ export function SwitchField<Values extends FieldValues, Output>({
   label,
   hint,
 }: FieldProps<Values, Output>) {
-  const { field } = useController({ control, name });
-  return <Switch label={label} hint={hint} value={!!field.value} onChange={field.onChange} />;
+  const { field, fieldState } = useController({ control, name });
+  return (
+    <View>
+      <Switch label={label} hint={hint} value={!!field.value} onChange={field.onChange} />
+      {fieldState.error && <FieldError message={fieldState.error.message} />}
+    </View>
+  );
 }

@@ -20,6 +20,12 @@ interface FieldFrameProps {
   children: ReactNode;
 }
 
+export const FieldError = ({ message }: { message?: string }) => (
+  <Text role="alert" aria-live="polite" size="sm" tone="error">
+    {message}
+  </Text>
+);
+
 /** A label above a control, and its error or hint below. */
 export function FieldFrame({ label, hint, error, className = '', children }: FieldFrameProps) {
   return (
@@ -29,9 +35,7 @@ export function FieldFrame({ label, hint, error, className = '', children }: Fie
       </Text>
       {children}
       {error ? (
-        <Text role="alert" aria-live="polite" size="sm" tone="error">
-          {error}
-        </Text>
+        <FieldError message={error} />
       ) : (
         !!hint && (
           <Text size="sm" tone="muted">

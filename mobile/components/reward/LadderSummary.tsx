@@ -1,0 +1,41 @@
+import type { Rewards } from '@loyalty/domain/api/reward';
+import { positionOn } from '@loyalty/domain/ladder';
+import { formatCount } from '@loyalty/domain/money';
+import { View } from 'react-native';
+import { Card } from '@/components/ui/card';
+import { Text } from '@/components/ui/text';
+import { formatPoints } from './reward-wording';
+import { Staircase } from './Staircase';
+
+function reachOf({ steps, balance }: Rewards): string {
+  const { reached, next } = positionOn(steps, balance);
+  if (!next) return steps.length > 0 ? 'Every reward is within reach' : 'Your points will keep';
+  if (reached === 0) return `${formatPoints(next.cost - balance)} to your first reward`;
+  return `${reached} of ${steps.length} rewards within reach`;
+}
+
+export function LadderSummary({ rewards }: { rewards: Rewards }) {
+  return (
+    <Card className="gap-1">
+      <View className="flex-row items-end gap-4">
+        <View className="flex-1">
+          <Text size="sm" tone="muted">
+            Points to spend
+          </Text>
+          <Text
+            testID="points-to-spend"
+            size={rewards.balance < 10_000 ? '5xl' : '3xl'}
+            className="font-bold tracking-tight"
+            maxFontSizeMultiplier={1.3}
+          >
+            {formatCount(rewards.balance)}
+          </Text>
+        </View>
+        <Staircase rewards={rewards} className="mb-3 h-16 w-[36%] max-w-40 gap-1" />
+      </View>
+      <Text size="sm" bold tone="primary">
+        {reachOf(rewards)}
+      </Text>
+    </Card>
+  );
+}

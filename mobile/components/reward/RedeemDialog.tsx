@@ -1,0 +1,54 @@
+import type { RewardStep } from '@loyalty/domain/api/reward';
+import { CODE_MINUTES } from '@loyalty/domain/ladder';
+import { formatCount } from '@loyalty/domain/money';
+import { router } from 'expo-router';
+import { View } from 'react-native';
+import { Figure } from '@/components/claim/Outcome';
+import { ConfirmDialog } from '@/components/shared/ConfirmDialog';
+import { Text } from '@/components/ui/text';
+import { useIdempotencyKey } from '@/hooks/useIdempotencyKey';
+import { haptics } from '@/services/haptics';
+import { useRedeemMutation } from '@/services/redemption';
+
+interface RedeemDialogProps {
+  step: RewardStep;
+  balance: number;
+  onClose: () => void;
+}
+
+export function RedeemDialog({ step, balance, onClose }: RedeemDialogProps) {
+  const [redeem] = useRedeemMutation();
+  const { headersFor } = useIdempotencyKey();
+  const after = balance - step.cost;
+
+  async function confirm() {
+    const body = { stepId: step.id, expectedCost: step.cost };
+    const { id } = await redeem({ body, headers: headersFor(body) }).unwrap();
+    haptics.success();
+    router.navigate(`/code/${id}`);
+  }
+
+  return (
+    <ConfirmDialog
+      isOpen
+      title={step.title}
+      confirmLabel="Redeem"
+      onConfirm={confirm}
+      onClose={onClose}
+    >
+      <View className="gap-2 rounded-xl bg-background-50 p-4">
+        <Figure label="Your points" value={formatCount(balance)} />
+        <Figure label="This reward" value={`−${formatCount(step.cost)}`} tone="error" />
+        <View className="h-px bg-outline-200" />
+        <Figure
+          bold
+          label={after < 0 ? 'Points missing' : 'Balance after'}
+          value={formatCount(Math.abs(after))}
+        />
+      </View>
+      <Text size="sm" tone="muted">
+        {`You get a code to show your server. If it is not used in ${CODE_MINUTES} minutes, the points come back.`}
+      </Text>
+    </ConfirmDialog>
+  );
+}
