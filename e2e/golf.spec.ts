@@ -19,9 +19,9 @@ test('acceptance 7: bay 2 is booked at 6:00 pm, and a second member cannot book 
   const first = await open(await venue.member(), '/golf');
   const second = await open(await venue.member(), '/golf', await newPhone());
   await expect(text(first, '$3,000 jackpot')).toBeVisible();
-  await button(second, 'Bay 2 at 6:00 pm, free').click();
+  await button(second, 'Bay 2 at 6:00 pm, open').click();
 
-  await button(first, 'Bay 2 at 6:00 pm, free').click();
+  await button(first, 'Bay 2 at 6:00 pm, open').click();
   await expect(text(first, '$40, payable at the venue')).toBeVisible();
   await screenshot(first, 'golf-confirm');
   await expectAccessible(first);
@@ -48,7 +48,7 @@ test('two bookings are the limit; only one over 2 hours away can be cancelled', 
   await book(member, '2027-03-04T18:00', 3);
   const page = await open(member, '/golf');
   await expect(text(page, /^You can hold 2 bookings at a time/)).toBeVisible();
-  await expect(button(page, 'Bay 1 at 7:00 pm, free')).toBeDisabled();
+  await expect(button(page, 'Bay 1 at 7:00 pm, open')).toBeDisabled();
   await expect(button(page, /^Cancel Bay/)).toHaveCount(1);
   await screenshot(page, 'golf-limit');
   await expectAccessible(page);
@@ -56,10 +56,10 @@ test('two bookings are the limit; only one over 2 hours away can be cancelled', 
   await button(page, 'Cancel Bay 3, Thu, Mar 4 at 6:00 pm').click();
   await button(page, 'Cancel booking').click();
   await expect(text(page, 'Thu, Mar 4 at 6:00 pm')).toBeHidden();
-  await expect(button(page, 'Bay 1 at 7:00 pm, free')).toBeEnabled();
+  await expect(button(page, 'Bay 1 at 7:00 pm, open')).toBeEnabled();
 
   await context.setOffline(true);
-  await expect(button(page, 'Bay 1 at 7:00 pm, free')).toBeDisabled();
+  await expect(button(page, 'Bay 1 at 7:00 pm, open')).toBeDisabled();
   await expect(text(page, 'Wed, Mar 3 at 4:00 pm')).toBeVisible();
 });
 
@@ -81,7 +81,7 @@ for (const timezoneId of ['Pacific/Kiritimati', 'Pacific/Pago_Pago']) {
       await field(page, 'Date').fill('2027-03-15');
       await expect(text(page, 'We are closed on Mon, Mar 15. Choose another day.')).toBeVisible();
       await button(page, 'Previous day').click();
-      await button(page, 'Bay 4 at 12:00 am, free').click();
+      await button(page, 'Bay 4 at 12:00 am, open').click();
       await button(page, 'Book').click();
       await expect(text(page, 'Mon, Mar 15 at 12:00 am')).toBeVisible();
       expect((await manager.get('/bookings')).body.items).toMatchObject([
@@ -148,6 +148,7 @@ test('a manager checks the default hours, and sees what closing a date cancels',
   await field(page, 'Friday closes').fill('');
   await button(page, 'Save').click();
   await expect(text(page, 'Choose a time.')).toBeVisible();
+  await expect(text(page, 'Check the fields marked in red.')).toBeInViewport();
   await field(page, 'Friday closes').fill('02:00');
   await screenshot(page, 'manage-hours-form');
   await expectAccessible(page);
@@ -156,7 +157,7 @@ test('a manager checks the default hours, and sees what closing a date cancels',
   await button(page, 'Back to the form').click();
   await expect(field(page, 'Friday closes')).toHaveValue('02:00');
   await button(page, 'Save').click();
-  await button(page, 'Save and cancel it').click();
+  await button(page, 'Save anyway').click();
   await expect(text(page, '11:00 am – 2:00 am')).toBeVisible();
   await expect(text(page, 'Closed')).toBeVisible();
   await expect(text(page, 'Check these hours')).toBeHidden();
@@ -167,7 +168,7 @@ test('a manager checks the default hours, and sees what closing a date cancels',
   await expect(text(page, 'Bay 1, Thu, Mar 4 at 6:00 pm')).toBeVisible();
   await screenshot(page, 'manage-close-date');
   await expectAccessible(page);
-  await button(page, 'Save and cancel it').click();
+  await button(page, 'Save anyway').click();
 
   await button(page, 'Reopen Thu, Mar 4, 2027').click();
   await button(page, 'Reopen').click();

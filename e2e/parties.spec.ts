@@ -16,7 +16,7 @@ test('acceptance 8: an honored party of 12 earns 1,000 points, once', async ({
   await field(page, 'Date').fill('2027-03-06');
   await field(page, 'Start time').fill('19:30');
   await field(page, 'Guests').fill('9');
-  await field(page, 'Notes').fill('A birthday, with <i>two</i> vegetarians.');
+  await field(page, 'Notes (optional)').fill('A birthday, with <i>two</i> vegetarians.');
   await button(page, 'Send request').click();
   await expect(text(page, 'A private party has at least 10 guests.')).toBeVisible();
   await screenshot(page, 'party-form');

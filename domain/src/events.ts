@@ -14,7 +14,7 @@ export type EventType = (typeof EVENT_TYPES)[number];
 export const EVENT_TYPE_NAMES: Record<EventType, string> = {
   music: 'Live music',
   tasting: 'Tasting',
-  signature: 'Signature event',
+  signature: 'Signature',
 };
 
 export const MAX_UPCOMING_EVENTS = 500;

@@ -13,7 +13,7 @@ test('the native date picker chooses the day of a booking', async () => {
   const picker = screen.UNSAFE_getByType('DateTimePicker' as never);
   await act(async () => fireEvent(picker, 'change', { type: 'set' }, new Date(2027, 2, 14, 12)));
   await screen.findByText('Sun, Mar 14');
-  await press('Bay 3 at 6:00 pm, free');
+  await press('Bay 3 at 6:00 pm, open');
   await press('Book');
 
   await screen.findByText('Sun, Mar 14 at 6:00 pm');

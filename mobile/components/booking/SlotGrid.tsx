@@ -7,8 +7,8 @@ import { Heading } from '@/components/ui/heading';
 import { Text, type TextProps } from '@/components/ui/text';
 
 const LOOKS = {
-  free: { label: 'Free', face: 'border-primary-200 bg-primary-50', tone: 'primary' },
-  unbookable: { label: 'Free', face: 'border-outline-100 bg-background-0', tone: 'muted' },
+  free: { label: 'Open', face: 'border-primary-200 bg-primary-50', tone: 'primary' },
+  unbookable: { label: 'Open', face: 'border-outline-100 bg-background-0', tone: 'muted' },
   taken: { label: 'Taken', face: 'border-transparent bg-background-100', tone: 'muted' },
   yours: { label: 'Yours', face: 'border-primary-600 bg-primary-600', tone: 'inverse' },
 } as const;

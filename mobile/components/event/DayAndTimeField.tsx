@@ -18,8 +18,9 @@ export function DayAndTimeField<Values extends FieldValues, Output>({
   const [day = '', time = ''] = String(field.value).split('T');
   return (
     <FieldFrame {...frame} error={fieldState.error?.message}>
-      <View className="flex-row flex-wrap gap-2">
-        <View className="grow basis-40">
+      {/* A phone's picker needs the whole width. */}
+<View className="flex-row flex-wrap gap-2">
+        <View className="grow basis-40 native:basis-full">
           <DateTimeInput
             mode="date"
             label={`${frame.label}: date`}

@@ -39,7 +39,7 @@ export function EventDialog({ event, onClose }: { event?: VenueEvent; onClose: (
   return (
     <FormDialog
       title={event ? 'Edit event' : 'New event'}
-      form={form}
+      form={form} isLong
       onSubmit={(body) =>
         (event ? update({ params: { id: event.id }, body }) : create({ body })).unwrap()
       }

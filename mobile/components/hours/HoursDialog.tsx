@@ -26,7 +26,7 @@ export function HoursDialog({ hours, onClose }: { hours: VenueHours[]; onClose: 
 
   return (
     <ScheduleDialog
-      title="Opening hours"
+      title="Opening hours" isLong
       form={form}
       onSave={(body) => setHours({ body }).unwrap()}
       onClose={onClose}
@@ -49,13 +49,13 @@ export function HoursDialog({ hours, onClose }: { hours: VenueHours[]; onClose: 
                   control={control}
                   name={`hours.${weekday}.open`}
                   label={`${name} opens`}
-                  className="grow basis-36"
+                  className="grow basis-36 ios:basis-full"
                 />
                 <TimeField
                   control={control}
                   name={`hours.${weekday}.close`}
                   label={`${name} closes`}
-                  className="grow basis-36"
+                  className="grow basis-36 ios:basis-full"
                 />
               </View>
             )}

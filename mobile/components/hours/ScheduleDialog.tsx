@@ -14,11 +14,12 @@ import { usePreviewScheduleMutation } from '@/services/hours';
 const NEEDS_CONSENT: Failure = {
   status: 409,
   code: 'bookings_affected',
-  message: 'Not saved yet: this would cancel the bookings above.',
+  message: 'Nothing is saved yet. Check the list first.',
 };
 
 interface ScheduleDialogProps<Input extends FieldValues, Change> {
   title: string;
+  isLong?: boolean;
   form: Form<Input, Change>;
   onSave: (body: Change & { cancelBookingIds: string[] }) => Promise<unknown>;
   onClose: () => void;
@@ -51,7 +52,8 @@ export function ScheduleDialog<Input extends FieldValues, Change extends Schedul
   return (
     <FormDialog
       {...dialog}
-      submitLabel={count ? `Save and cancel ${count === 1 ? 'it' : `all ${count}`}` : 'Save'}
+      title={count ? `This cancels ${count} ${count === 1 ? 'booking' : 'bookings'}` : dialog.title}
+ submitLabel={count ? 'Save anyway' : 'Save'}
       destructive={count > 0}
       onSubmit={submit}
     >

@@ -33,8 +33,8 @@ export function PartyDialog({ onClose }: { onClose: () => void }) {
       <TextField
         control={control}
         name="notes"
-        label="Notes"
-        hint="Optional: the occasion, food, or how to reach you."
+        label="Notes (optional)"
+        hint="The occasion, food, or how to reach you."
         multiline
         maxLength={500}
       />

@@ -13,6 +13,8 @@ interface FormDialogProps<Input extends FieldValues, Output> {
   form: Form<Input, Output>;
   submitLabel?: string;
   destructive?: boolean;
+  /** Says beside the buttons that a field is at fault, since it may have scrolled out of view. */
+  isLong?: boolean;
   /** The dialog closes when this resolves, and shows the failure when it rejects: use `unwrap()`. */
   onSubmit: (values: Output) => unknown;
   onClose: () => void;
@@ -25,11 +27,13 @@ export function FormDialog<Input extends FieldValues, Output>({
   form,
   submitLabel = 'Save',
   destructive,
+  isLong,
   onSubmit,
   onClose,
   children,
 }: FormDialogProps<Input, Output>) {
-  const { isDirty, isSubmitting } = useFormState({ control: form.control });
+  const { isDirty, isSubmitting, errors } = useFormState({ control: form.control });
+  const hasFieldErrors = isLong && Object.keys(errors).some((name) => name !== 'root');
   const [isAskingToDiscard, setIsAskingToDiscard] = useState(false);
 
   function close() {
@@ -65,6 +69,11 @@ export function FormDialog<Input extends FieldValues, Output>({
   ) : (
     <>
       <FormError control={form.control} className="w-full" />
+      {hasFieldErrors && (
+        <Text size="sm" tone="error" className="w-full">
+          Check the fields marked in red.
+        </Text>
+      )}
       <Button
         label="Cancel"
         variant="outline"

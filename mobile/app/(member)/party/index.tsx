@@ -14,7 +14,7 @@ import { useVenueClock } from '@/hooks/useClock';
 import { usePartiesInfiniteQuery } from '@/services/party';
 
 const OUTLOOKS: Record<PartyStatus, string> = {
-  requested: 'Waiting for our answer',
+  requested: 'Awaiting our reply',
   confirmed: 'See you then',
   honored: `You earned ${PARTY_REWARD}`,
   declined: 'Try another date',

@@ -40,7 +40,7 @@ export default function GolfScreen() {
       <SectionTitle title="My bookings" />
       <QueryState
         query={bookings}
-        empty="Nothing booked. Tap a free slot below."
+        empty="Nothing booked. Tap an open slot below."
         isEmpty={() => upcoming.length === 0}
       >
         {() => upcoming.map(row)}
