@@ -59,7 +59,7 @@ export function SlotGrid({ date, slots, canBook, onChoose }: SlotGridProps) {
       {starts.map((start) => (
         <View key={start} className="flex-row items-center gap-1">
           <View className="w-16">
-            <CellText>{formatTime(start)}</CellText>
+            <CellText>{formatTime(start).replace(':00', '')}</CellText>
             {dayOf(start) !== date && (
               <CellText bold={false} tone="muted">
                 {formatDay(start).slice(0, 3)}

@@ -19,7 +19,7 @@ export function DayAndTimeField<Values extends FieldValues, Output>({
   return (
     <FieldFrame {...frame} error={fieldState.error?.message}>
       {/* A phone's picker needs the whole width. */}
-<View className="flex-row flex-wrap gap-2">
+      <View className="flex-row flex-wrap gap-2">
         <View className="grow basis-40 native:basis-full">
           <DateTimeInput
             mode="date"

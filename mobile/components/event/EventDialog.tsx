@@ -39,7 +39,8 @@ export function EventDialog({ event, onClose }: { event?: VenueEvent; onClose: (
   return (
     <FormDialog
       title={event ? 'Edit event' : 'New event'}
-      form={form} isLong
+      form={form}
+      isLong
       onSubmit={(body) =>
         (event ? update({ params: { id: event.id }, body }) : create({ body })).unwrap()
       }

@@ -26,7 +26,8 @@ export function HoursDialog({ hours, onClose }: { hours: VenueHours[]; onClose: 
 
   return (
     <ScheduleDialog
-      title="Opening hours" isLong
+      title="Opening hours"
+      isLong
       form={form}
       onSave={(body) => setHours({ body }).unwrap()}
       onClose={onClose}

@@ -53,7 +53,7 @@ export function ScheduleDialog<Input extends FieldValues, Change extends Schedul
     <FormDialog
       {...dialog}
       title={count ? `This cancels ${count} ${count === 1 ? 'booking' : 'bookings'}` : dialog.title}
- submitLabel={count ? 'Save anyway' : 'Save'}
+      submitLabel={count ? 'Save anyway' : 'Save'}
       destructive={count > 0}
       onSubmit={submit}
     >

@@ -1,10 +1,12 @@
 import { useState, type ReactNode } from 'react';
 import { useFormState, type FieldValues } from 'react-hook-form';
+import { View } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { Modal } from '@/components/ui/modal';
 import { Text } from '@/components/ui/text';
 import { submitWith, type Form } from '@/hooks/useSchemaForm';
 import { FormError } from './fields';
+import { Notice } from './Notice';
 
 interface FormDialogProps<Input extends FieldValues, Output> {
   /** Leave it out and mount the dialog only while it is open: each opening gets a fresh form. */
@@ -70,9 +72,9 @@ export function FormDialog<Input extends FieldValues, Output>({
     <>
       <FormError control={form.control} className="w-full" />
       {hasFieldErrors && (
-        <Text size="sm" tone="error" className="w-full">
-          Check the fields marked in red.
-        </Text>
+        <View className="w-full">
+          <Notice tone="error" message="Check the fields marked in red." />
+        </View>
       )}
       <Button
         label="Cancel"
