@@ -1,6 +1,6 @@
 import { settledClaimMessage } from '@loyalty/domain/reminders';
 import { usePathname } from 'expo-router';
-import { useEffect, useEffectEvent, useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { claimApi, OPEN_CLAIMS, pollingWhilePending, useOpenClaimsQuery } from '@/services/claim';
 import { notifyNow } from '@/services/reminders';
 import { useAppDispatch } from './useStore';
@@ -13,20 +13,21 @@ export function useSettledClaimAlerts(isWanted: boolean): boolean {
   useOpenClaimsQuery(OPEN_CLAIMS, pollingWhilePending(claims ?? []));
   const pendingIds = useRef<string[]>([]);
 
-  const tell = useEffectEvent(async (id: string) => {
-    // The claim's own screen is already showing the news.
-    if (!isWanted || pathname === `/claim/${id}`) return;
-    const fresh = { subscribe: false, forceRefetch: true };
-    const { data } = await dispatch(claimApi.endpoints.claim.initiate({ params: { id } }, fresh));
-    if (data && data.status !== 'pending') await notifyNow(settledClaimMessage(data));
-  });
-
   useEffect(() => {
     if (!claims) return;
     const stillPending = claims.filter(({ status }) => status === 'pending').map(({ id }) => id);
-    for (const id of pendingIds.current) if (!stillPending.includes(id)) void tell(id);
+    const settled = pendingIds.current.filter((id) => !stillPending.includes(id));
     pendingIds.current = stillPending;
-  }, [claims]);
+
+    for (const id of settled) {
+      // The claim's own screen is already showing the news.
+      if (!isWanted || pathname === `/claim/${id}`) continue;
+      const fresh = { subscribe: false, forceRefetch: true };
+      void dispatch(claimApi.endpoints.claim.initiate({ params: { id } }, fresh)).then(
+        ({ data }) => data && data.status !== 'pending' && notifyNow(settledClaimMessage(data)),
+      );
+    }
+  }, [claims, isWanted, pathname, dispatch]);
 
   return claims?.some(({ status }) => status === 'pending') ?? false;
 }

@@ -44,7 +44,8 @@ test("a booking's reminder follows its toggle, a cancellation and sign-out", asy
   await toggle('Bay reminders', false);
   await expectScheduled();
   await restartApp('/account');
-  expect((await screen.findByLabelText('Bay reminders')).props.value).toBe(false);
+  const { props } = await screen.findByLabelText('Bay reminders');
+  expect(Platform.OS === 'android' ? props.on : props.value).toBe(false);
   await toggle('Bay reminders', true);
   await expectScheduled('Bay 1 at 6:00 pm');
 
