@@ -3,6 +3,7 @@ import { sql } from 'kysely';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
 import { findWrongBalances } from '../src/services/audit';
+import { attachPhoto } from '../src/services/photo';
 import { signIn, signUp, statusesOf } from './support/account';
 import type { Answer, TestMember } from './support/client';
 import type { TestVenue } from './support/open-venue';
@@ -112,6 +113,15 @@ test('its uncredited claims are never retried, settled or reviewed', async () =>
   await venue.advance(2 * DAY_MS);
   expect(await tablesHolding(venue, member.id)).toEqual(['claims', 'members']);
   expect((await other.claim(closed)).body.status).toBe('credited');
+});
+
+test('a photo that is on its way is not kept', async () => {
+  const venue = await startVenue();
+  const member = await venue.member();
+  const claim = await succeed(member.claim(await venue.ringUp()));
+  await deleteAccount(member);
+  const late = { claimId: claim.id, memberId: member.id, upload: JPEG };
+  await expect(attachPhoto(venue.ctx, late)).rejects.toMatchObject({ status: 404 });
 });
 
 test("a deleted member's code is not found, and earns nothing more", async () => {
