@@ -1,5 +1,8 @@
 import { expect, test } from 'vitest';
+import { bookBay } from '../src/services/booking';
+import { rsvp } from '../src/services/event';
 import { withdrawOutings } from '../src/services/outings';
+import { requestParty } from '../src/services/party';
 import { addEvent, askForParty, book, mark } from './support/outings';
 import { atOnce, startVenue } from './support/venue';
 
@@ -109,4 +112,29 @@ test('withdrawing a member frees their places and erases their notes', async () 
     { status: 'honored', notes: '' },
     { status: 'declined', notes: '' },
   ]);
+});
+
+test('a request that lands just after its account is deleted is refused', async () => {
+  const { venue, member } = await staffedVenue();
+  const { ctx } = venue;
+  const event = await addEvent(await venue.member({ role: 'manager' }));
+  const memberId = member.id;
+  await ctx.db.write((tx) =>
+    tx.updateTable('members').set({ deletedAt: 1 }).where('id', '=', memberId).execute(),
+  );
+
+  for (const late of [
+    () => rsvp(ctx, { memberId, eventId: event.id }),
+    () => bookBay(ctx, { memberId, bay: 1, startsAt: Date.parse('2027-03-04T18:00-05:00') }),
+    () =>
+      requestParty(ctx, {
+        memberId,
+        date: '2027-03-04',
+        startTime: '19:00',
+        guests: 12,
+        notes: 'Hi',
+      }),
+  ]) {
+    await expect(late()).rejects.toThrow('We could not find that member.');
+  }
 });

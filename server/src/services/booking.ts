@@ -24,6 +24,7 @@ import type { BookingRow } from '../database/tables/venue';
 import type { Sql } from '../database/types';
 import { conflict, invalidField, notFound } from '../errors';
 import { loadSchedule } from './hours';
+import { loadLivingMember } from './member';
 import { existingInstant } from './wall-clock';
 
 const HISTORY_DAYS = 30;
@@ -106,6 +107,7 @@ export function bookBay(
 ): Promise<BayBooking> {
   return ctx.db.write(async (tx) => {
     const now = ctx.clock.now();
+    await loadLivingMember(tx, memberId);
     const date = await bookableSlotDate(ctx, tx, startsAt);
 
     const held = await selectHeld(tx, { from: startsAt, to: startsAt });

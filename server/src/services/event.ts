@@ -7,6 +7,7 @@ import { prepared } from '../database/prepared';
 import type { EventRow } from '../database/tables/venue';
 import type { Sql } from '../database/types';
 import { conflict, notFound } from '../errors';
+import { loadLivingMember } from './member';
 
 export interface MemberAndEvent {
   memberId: string;
@@ -92,6 +93,7 @@ const hasEnded = () => conflict('event_ended', 'This event has ended.');
 
 export function rsvp(ctx: Context, ids: MemberAndEvent): Promise<VenueEvent> {
   return ctx.db.write(async (tx) => {
+    await loadLivingMember(tx, ids.memberId);
     const event = await loadEvent(tx, ids);
     const state = rsvpState(event, ctx.clock.now());
     if (state === 'ended') throw hasEnded();

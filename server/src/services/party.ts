@@ -8,6 +8,7 @@ import { newId } from '../database/ids';
 import { pageNewestFirst } from '../database/page';
 import type { Sql } from '../database/types';
 import { conflict, invalidField } from '../errors';
+import { loadLivingMember } from './member';
 import { typedInstant } from './wall-clock';
 
 export function requestParty(
@@ -25,6 +26,8 @@ export function requestParty(
   }
 
   return ctx.db.write(async (tx) => {
+    // A request that races the account's deletion must not leave a note behind.
+    await loadLivingMember(tx, memberId);
     const own = await tx
       .selectFrom('parties')
       .select(['date', 'startTime', 'status'])
