@@ -1,14 +1,21 @@
 import { parse } from 'csv-parse/sync';
 import { stringify } from 'csv-stringify/sync';
 import { describe, expect, test } from 'vitest';
-import { readExport, toCheck } from '../src/pos/files/read-export';
+import { readExport } from '../src/pos/files/read-export';
 import { VenueTime } from '../src/venue-time';
 import { TIME_ZONE } from './support/client';
 import { fixture, longFile } from './support/register';
 
 async function read(file: string | Buffer, dateOrder?: 'day-first' | 'month-first') {
   const result = await readExport(Buffer.from(file), new VenueTime(TIME_ZONE), { dateOrder });
-  return { ...result, checks: result.checks.map(({ row, ...check }) => toCheck(check)) };
+  const iso = (at?: number) => (at ? new Date(at).toISOString() : null);
+  const checks = result.checks.map(({ row, openedAt, closedAt, updatedAt, ...check }) => ({
+    ...check,
+    openedAt: iso(openedAt),
+    closedAt: iso(closedAt),
+    updatedAt: iso(updatedAt),
+  }));
+  return { ...result, checks };
 }
 
 const plain = (...rows: string[][]) => stringify([['check number', 'closed at', 'total'], ...rows]);
@@ -261,6 +268,7 @@ test.each<[string, string | Buffer, RegExp]>([
     /spreadsheet has rounded/,
   ],
   ['too many rows', longFile(250_100), /250,000 rows/],
+  ['one row too many', longFile(250_001), /250,000 rows/],
 ])('%s is refused with its cause', async (_, file, message) => {
   await expect(read(file)).rejects.toThrow(message);
 });

@@ -1,10 +1,10 @@
 // What a stored check becomes when another record of it arrives.
-import type { Check } from '@loyalty/domain/api/check';
 import { businessDayOf, dayOf, MINUTE_MS } from '@loyalty/domain/calendar';
 import { canonicalCheckNumber } from '@loyalty/domain/check-number';
 import { isFileSource, type CheckSource } from '@loyalty/domain/check-sources';
 import { pickColumns } from '../database/prepared';
 import type { CheckRow } from '../database/tables/claims';
+import type { CheckRecord } from '../pos/record';
 import type { VenueTime } from '../venue-time';
 
 export const FACT_COLUMNS = [
@@ -24,12 +24,12 @@ const PAYMENTS: CheckSource = 'file:toast-payments';
 
 const PROGRESS = ['open', 'closed', 'voided'];
 
-export function factsOf(time: VenueTime, check: Check, source: CheckSource): Facts {
-  const updatedAt = Date.parse(check.updatedAt);
+export function factsOf(time: VenueTime, check: CheckRecord, source: CheckSource): Facts {
+  const updatedAt = check.updatedAt ?? check.closedAt ?? check.openedAt;
   const assumedClose = check.status === 'closed' ? updatedAt : null;
-  const closedAt = check.closedAt ? Date.parse(check.closedAt) : assumedClose;
+  const closedAt = check.closedAt ?? assumedClose;
   // An order for later "opens" when it is due, but its receipt is printed when it is paid.
-  const openedAt = Math.min(Date.parse(check.openedAt), closedAt ?? Infinity);
+  const openedAt = Math.min(check.openedAt, closedAt ?? Infinity);
   const opened = time.local(openedAt);
   const closed = closedAt === null ? null : time.local(closedAt);
   return {

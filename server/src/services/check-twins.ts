@@ -32,7 +32,7 @@ const LIKENESSES: Likeness[] = [
 ];
 
 async function loadCandidates(tx: Sql, arrivals: Arrival[], idSpace: string) {
-  const days = arrivals.flatMap(({ facts }) => [facts.businessDay, facts.spendDay]).sort();
+  const days = [...new Set(arrivals.map(({ facts }) => facts.businessDay))].sort();
   const [first, last] = [days[0], days.at(-1)];
   if (!first || !last) return [];
   return tx

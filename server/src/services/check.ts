@@ -8,6 +8,7 @@ import { newId } from '../database/ids';
 import { pickColumns, prepared } from '../database/prepared';
 import type { CheckRow } from '../database/tables/claims';
 import type { Sql } from '../database/types';
+import { recordOf, type CheckRecord } from '../pos/record';
 import { FACT_COLUMNS, factsOf, mergeFacts, type Facts } from './check-merge';
 import { findTwins, type Arrival } from './check-twins';
 import { followRefund } from './crediting';
@@ -56,8 +57,8 @@ function applyArrivals(arrivals: Arrival[], stored: Map<string, CheckRow>, recei
       continue;
     }
     counts[before ? 'updated' : 'added'] += 1;
-    const [id, exposedAt] = [before?.id ?? newId(), before?.exposedAt ?? null];
-    changed.set(externalId, { ...after, id, exposedAt, receivedAt });
+    const row = before ? { ...before } : { id: newId(), exposedAt: null };
+    changed.set(externalId, Object.assign(row, after, { receivedAt }));
   }
   return { counts, changed };
 }
@@ -124,14 +125,20 @@ async function storeArrivals(ctx: Context, tx: Sql, arrivals: Arrival[], source:
 }
 
 /** Stores up to 1,000 checks in one commit and settles the claims that were waiting for them. */
-export async function storeChecks(
+export async function storeRecords(
   ctx: Context,
-  { checks, source }: { checks: readonly Check[]; source: CheckSource },
+  records: readonly CheckRecord[],
+  source: CheckSource,
 ): Promise<StoreCounts> {
-  if (checks.length === 0) return { added: 0, updated: 0, unchanged: 0 };
-  const arrivals = checks.map((check) => ({
-    externalId: check.id,
-    facts: factsOf(ctx.time, check, source),
+  if (records.length === 0) return { added: 0, updated: 0, unchanged: 0 };
+  const arrivals = records.map((record) => ({
+    externalId: record.id,
+    facts: factsOf(ctx.time, record, source),
   }));
   return ctx.db.write((tx) => storeArrivals(ctx, tx, arrivals, source));
 }
+
+export const storeChecks = (
+  ctx: Context,
+  { checks, source }: { checks: readonly Check[]; source: CheckSource },
+) => storeRecords(ctx, checks.map(recordOf), source);

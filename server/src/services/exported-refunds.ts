@@ -4,7 +4,8 @@ import { checkSchema } from '@loyalty/domain/api/check';
 import { MINUTE_MS } from '@loyalty/domain/calendar';
 import type { Context } from '../context';
 import type { Sql } from '../database/types';
-import type { FileCheck, FileRefund } from '../pos/files/layout';
+import type { FileRefund } from '../pos/files/layout';
+import type { CheckRecord } from '../pos/record';
 import { idSpaceOf, loadByExternalIds } from './check';
 
 const MAX_CENTS = checkSchema.shape.totalCents.maxValue ?? 0;
@@ -39,7 +40,7 @@ export async function keepRefunds({ db }: Context, rows: ReturnType<typeof refun
 }
 
 /** The stored payments with these ids, as though the file had repeated them. */
-export async function loadPayments(sql: Sql, ids: string[]): Promise<FileCheck[]> {
+export async function loadPayments(sql: Sql, ids: string[]): Promise<CheckRecord[]> {
   const links = await loadByExternalIds(sql, ids);
   return links
     .filter(({ idSpace }) => idSpace === idSpaceOf('file:square'))
@@ -49,7 +50,7 @@ export async function loadPayments(sql: Sql, ids: string[]): Promise<FileCheck[]
     }));
 }
 
-export async function withKeptRefunds(sql: Sql, payments: FileCheck[]): Promise<FileCheck[]> {
+export async function withKeptRefunds(sql: Sql, payments: CheckRecord[]): Promise<CheckRecord[]> {
   if (payments.length === 0) return [];
   const sums = await sql
     .selectFrom('exportedRefunds')

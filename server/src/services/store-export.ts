@@ -3,37 +3,35 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import type { ImportReport } from '@loyalty/domain/api/register';
 import { canonicalCheckNumber } from '@loyalty/domain/check-number';
 import type { Context } from '../context';
-import { inTurns } from '../pos/files/in-turns';
-import type { FileCheck } from '../pos/files/layout';
-import { toCheck, type Export } from '../pos/files/read-export';
-import { storeChecks } from './check';
+import type { Export } from '../pos/files/read-export';
+import type { CheckRecord } from '../pos/record';
+import { storeRecords } from './check';
 import { keepRefunds, loadPayments, refundsByMinute, withKeptRefunds } from './exported-refunds';
 
-export const CHECKS_PER_COMMIT = 250;
+const CHECKS_PER_COMMIT = 500;
+const CHECKS_PER_STRETCH = 20 * CHECKS_PER_COMMIT;
 /** SQLite has no queue for its write lock: a server that waits for it must find it free. */
-const GAP_MS = 5;
+const GAP_MS = 8;
 
 const NO_PAYMENT =
   'It refunds a payment that is not here yet. It will count when that is imported.';
 
-function* inChunks<Item>(items: Item[]) {
-  for (let start = 0; start < items.length; start += CHECKS_PER_COMMIT) {
-    yield items.slice(start, start + CHECKS_PER_COMMIT);
-  }
+function* inChunks<Item>(items: Item[], size = CHECKS_PER_COMMIT) {
+  for (let start = 0; start < items.length; start += size) yield items.slice(start, start + size);
 }
 
 /**
- * Checks that share a number go together, latest first. A waiting claim is then judged on all that
- * it could mean, and not on last week's check because that was higher in the file.
+ * Latest first, so that a waiting claim is not judged on last week's check with its number. Within
+ * a stretch of days, like numbers go together, so that a commit touches few pages of any index.
  */
-async function inStoringOrder(checks: FileCheck[]): Promise<FileCheck[]> {
-  const byNumber = new Map<string, FileCheck[]>();
-  await inTurns(checks, (check) => {
-    const number = canonicalCheckNumber(check.number);
-    if (!byNumber.get(number)?.push(check)) byNumber.set(number, [check]);
-  });
-  await inTurns(byNumber.values(), (group) => group.sort((a, b) => b.openedAt - a.openedAt));
-  return [...byNumber.values()].flat();
+function* inStoringOrder(checks: CheckRecord[]) {
+  const latestFirst = [...checks].sort((a, b) => b.openedAt - a.openedAt);
+  for (const stretch of inChunks(latestFirst, CHECKS_PER_STRETCH)) {
+    const byNumber = stretch
+      .map((check) => ({ check, number: canonicalCheckNumber(check.number) }))
+      .sort((a, b) => Number(a.number > b.number) - Number(a.number < b.number));
+    yield* inChunks(byNumber.map(({ check }) => check));
+  }
 }
 
 function describe({ time }: Context, { source, checks, refunds, skips }: Export): ImportReport {
@@ -67,9 +65,9 @@ export async function storeExport(
   const counts = { added: 0, updated: 0, unchanged: 0 };
   let saved = 0;
 
-  async function store(chunk: FileCheck[]) {
+  async function store(chunk: CheckRecord[]) {
     const checks = source === 'file:square' ? await withKeptRefunds(ctx.db.read, chunk) : chunk;
-    const stored = await storeChecks(ctx, { checks: checks.map(toCheck), source });
+    const stored = await storeRecords(ctx, checks, source);
     for (const outcome of ['added', 'updated', 'unchanged'] as const) {
       counts[outcome] += stored[outcome];
     }
@@ -82,7 +80,7 @@ export async function storeExport(
     await pause();
   }
   const unmatched = new Set(refunds.map(({ refundOf }) => refundOf));
-  for (const chunk of inChunks(await inStoringOrder(file.checks))) {
+  for (const chunk of inStoringOrder(file.checks)) {
     await store(chunk);
     for (const { id } of chunk) unmatched.delete(id);
     saved += chunk.length;

@@ -1,16 +1,9 @@
-import type { Check } from '@loyalty/domain/api/check';
 import type { CheckSource } from '@loyalty/domain/check-sources';
+import type { CheckRecord } from '../record';
 import type { Row } from './row';
 
 /** An `id` is text that must be whole, digit for digit. */
 export type ColumnKind = 'text' | 'id' | 'money' | 'time';
-
-/** A check as a file tells it, with instants as numbers. Its `updatedAt` is its closing. */
-export type FileCheck = Omit<Check, 'openedAt' | 'closedAt' | 'updatedAt'> & {
-  openedAt: number;
-  closedAt?: number;
-  voidedAt?: number;
-};
 
 /** A refund that a file gives as a row of its own. */
 export interface FileRefund {
@@ -31,7 +24,7 @@ export interface Layout<Column extends string = string> {
   /** Rows with the same text here are one check. Otherwise each row is one. */
   groupBy?: NoInfer<Column>;
   /** Throws a `RowFault` to skip the rows. */
-  read(row: Row<Column>, group: Row<Column>[]): FileCheck | FileRefund;
+  read(row: Row<Column>, group: Row<Column>[]): CheckRecord | FileRefund;
 }
 
 export const layout = <Column extends string>(definition: Layout<Column>) =>

@@ -1,11 +1,12 @@
 // Reads and checks a whole export. It stores nothing, so a refused file changes nothing.
-import { checkSchema, type Check } from '@loyalty/domain/api/check';
+import { checkSchema } from '@loyalty/domain/api/check';
 import type { DateOrder, Skip } from '@loyalty/domain/api/register';
 import type { CheckSource } from '@loyalty/domain/check-sources';
-import { isoInstant, type VenueTime } from '../../venue-time';
+import type { VenueTime } from '../../venue-time';
+import type { CheckRecord } from '../record';
 import { quote, RowFault } from './faults';
 import { inTurns } from './in-turns';
-import type { FileCheck, FileRefund, Layout } from './layout';
+import type { FileRefund, Layout } from './layout';
 import { recognise } from './recognise';
 import { Row } from './row';
 import { inferSpelling } from './spelling';
@@ -13,7 +14,7 @@ import { readTable } from './table';
 
 export interface Export {
   source: CheckSource;
-  checks: (FileCheck & { row: number })[];
+  checks: (CheckRecord & { row: number })[];
   refunds: (FileRefund & { row: number })[];
   skips: Skip[];
 }
@@ -24,19 +25,10 @@ interface ReadOptions {
   onProgress?: (share: number) => void;
 }
 
-export function toCheck({ openedAt, closedAt, voidedAt = 0, ...check }: FileCheck): Check {
-  return {
-    ...check,
-    openedAt: isoInstant(openedAt),
-    closedAt: closedAt ? isoInstant(closedAt) : null,
-    updatedAt: isoInstant(Math.max(closedAt ?? openedAt, voidedAt)),
-  };
-}
-
 const { id, number, totalCents } = checkSchema.shape;
 
 /** Holds a file to the limits that the API sets on a check. */
-function validate(entry: FileCheck | FileRefund): void {
+function validate(entry: CheckRecord | FileRefund): void {
   const isRefund = 'refundOf' in entry;
   const amounts = isRefund
     ? [entry.cents]

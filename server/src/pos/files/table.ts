@@ -1,9 +1,8 @@
 // From a file's bytes to the cells that its layout needs.
-import { Readable } from 'node:stream';
+import { pipeline } from 'node:stream/promises';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { EXPORT_TOO_LARGE, MAX_EXPORT_ROWS, type Skip } from '@loyalty/domain/api/register';
 import { CsvError, parse } from 'csv-parse';
-import { finished } from 'node:stream/promises';
 import { Refusal } from '../../errors';
 import { refuseFile } from './faults';
 import { CSV_OPTIONS, headerKey, type Header } from './recognise';
@@ -11,6 +10,7 @@ import { cleanCell } from './row';
 
 /** Parsed in a few milliseconds, after which the server gets a turn. */
 const SLICE_BYTES = 32 * 1024;
+const REMEMBERED_CELLS = 5000;
 const MAX_ROW_BYTES = 64 * 1024;
 /** For the header and a title above it. */
 const SPARE_LINES = 50;
@@ -32,6 +32,19 @@ function hasTooManyLines(bytes: Buffer): boolean {
     if (at < 0) return false;
   }
   return true;
+}
+
+/** Most cells repeat others. Keeping one copy of each saves memory and time. */
+function sharingCleaner() {
+  const seen = new Map<string, string>();
+  return (cell: string) => {
+    let cleaned = seen.get(cell);
+    if (cleaned === undefined) {
+      if (seen.size >= REMEMBERED_CELLS) seen.clear();
+      seen.set(cell, (cleaned = cleanCell(cell)));
+    }
+    return cleaned;
+  };
 }
 
 async function* inSlices(bytes: Buffer, onProgress?: (share: number) => void) {
@@ -58,13 +71,15 @@ export async function readTable(
   const isHeaderAgain = (cells: string[]) =>
     cells.every((cell, at) => headerKey(cell) === headerKey(columns[at] ?? ''));
   const isFilled = (cell: string) => cell.trim() !== '';
+  const clean = sharingCleaner();
   let number = 0;
 
   function take(record: string[]) {
     number += 1;
     if (number <= headerRow || !record.some(isFilled)) return;
-    if (table.rows.length + table.skips.length >= MAX_EXPORT_ROWS) throw tooLarge();
-    const cells = positions.map((position) => cleanCell(record[position] ?? ''));
+    if (table.rows.length + table.skips.length >= MAX_EXPORT_ROWS)
+      return void parser.destroy(tooLarge());
+    const cells = positions.map((position) => clean(record[position] ?? ''));
     if (record.slice(keys.length).some(isFilled)) {
       const reason =
         'It has more cells than the header. A cell that holds a separator needs quotes.';
@@ -72,17 +87,13 @@ export async function readTable(
     } else if (!isHeaderAgain(cells)) table.rows.push({ number, cells });
   }
 
-  const parser = parse({
-    ...CSV_OPTIONS,
-    delimiter,
-    max_record_size: MAX_ROW_BYTES,
-    on_record: take as never,
-  });
+  const parser = parse({ ...CSV_OPTIONS, delimiter, max_record_size: MAX_ROW_BYTES });
   try {
-    await finished(Readable.from(inSlices(bytes, onProgress)).pipe(parser).resume());
+    await pipeline(inSlices(bytes, onProgress), parser.on('data', take));
   } catch (error) {
     if (!(error instanceof CsvError)) throw error;
-    throw refuseFile(`Row ${number + 1} is too long, or opens a quotation mark that never closes.`);
+    const row = parser.info.records + 1;
+    throw refuseFile(`Row ${row} is too long, or opens a quotation mark that never closes.`);
   }
   return table;
 }

@@ -48,13 +48,17 @@ export const toastPayments = layout({
     const spent = (row: Payment) => row.cents('Amount') + (row.optionalCents('Gratuity') ?? 0);
 
     const closedAt = latest(counted, (row) => row.time('Paid Date'));
+    const voidedAt = latest(
+      voided,
+      (row) => row.optionalTime('Void Date') ?? row.time('Paid Date'),
+    );
     return {
       id,
       number: first.identifier('Check #'),
       status: paid.length > 0 ? 'closed' : 'voided',
       openedAt: first.optionalTime('Order Date') ?? closedAt,
       closedAt,
-      voidedAt: latest(voided, (row) => row.optionalTime('Void Date') ?? row.time('Paid Date')),
+      updatedAt: Math.max(closedAt, voidedAt),
       totalCents: sum(spent),
       tipCents: sum((row) => row.optionalCents('Tip')),
       refundedCents: sum((row) =>
