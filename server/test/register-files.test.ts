@@ -9,8 +9,9 @@ import { fixture, longFile } from './support/register';
 async function read(file: string | Buffer, dateOrder?: 'day-first' | 'month-first') {
   const result = await readExport(Buffer.from(file), new VenueTime(TIME_ZONE), { dateOrder });
   const iso = (at?: number) => (at ? new Date(at).toISOString() : null);
-  const checks = result.checks.map(({ row, openedAt, closedAt, updatedAt, ...check }) => ({
+  const checks = result.checks.map(({ openedAt, closedAt, updatedAt, ...check }) => ({
     ...check,
+    row: undefined,
     openedAt: iso(openedAt),
     closedAt: iso(closedAt),
     updatedAt: iso(updatedAt),
