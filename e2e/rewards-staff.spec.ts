@@ -13,6 +13,9 @@ import {
   text,
 } from './support';
 
+const FAKE_CAMERA = ['--use-fake-device-for-media-stream', '--use-fake-ui-for-media-stream'];
+test.use({ launchOptions: chromiumOptions(...FAKE_CAMERA) });
+
 test("staff read a member's QR through the camera, and the member sees it used", async ({
   venue,
   open,
@@ -26,11 +29,7 @@ test("staff read a member's QR through the camera, and the member sees it used",
   const view = testInfo.outputPath('screen.mjpeg');
   await memberPhone.screenshot({ path: view, type: 'jpeg', scale: 'css' });
   const browser = await chromium.launch(
-    chromiumOptions(
-      '--use-fake-device-for-media-stream',
-      '--use-fake-ui-for-media-stream',
-      `--use-file-for-fake-video-capture=${view}`,
-    ),
+    chromiumOptions(...FAKE_CAMERA, `--use-file-for-fake-video-capture=${view}`),
   );
   try {
     const staffPhone = await browser.newPage({ viewport: PHONE });

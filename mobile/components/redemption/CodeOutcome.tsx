@@ -1,9 +1,8 @@
-import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { OutcomeText } from '@/components/claim/Outcome';
 import { Card } from '@/components/ui/card';
 import { Heading } from '@/components/ui/heading';
 import { Icon, type IconName } from '@/components/ui/icon';
-import { Text } from '@/components/ui/text';
 
 const FILLS = {
   primary: 'bg-primary-600',
@@ -18,11 +17,10 @@ export interface CodeOutcomeProps {
   icon: IconName;
   title: string;
   message: string;
-  children?: ReactNode;
 }
 
 /** What has become of a code, in a colour that reads at arm's length. */
-export function CodeOutcome({ tone, icon, title, message, children }: CodeOutcomeProps) {
+export function CodeOutcome({ tone, icon, title, message }: CodeOutcomeProps) {
   return (
     <Card role="status" aria-live="polite" tone={tone} className="items-center gap-2 py-6">
       <View className={`mb-1 rounded-full p-3 ${FILLS[tone]}`}>
@@ -31,8 +29,7 @@ export function CodeOutcome({ tone, icon, title, message, children }: CodeOutcom
       <Heading size="2xl" className="max-w-full text-center">
         {title}
       </Heading>
-      <Text className="max-w-full text-center text-typography-700">{message}</Text>
-      {children}
+      <OutcomeText>{message}</OutcomeText>
     </Card>
   );
 }

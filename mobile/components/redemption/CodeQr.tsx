@@ -1,13 +1,8 @@
-import { lazy, memo, Suspense, type ComponentType } from 'react';
+import { lazy, memo, Suspense } from 'react';
 import { View } from 'react-native';
-import type { QRCodeProps } from 'react-native-qrcode-svg';
+import { loadQrCode } from '@/services/qr-code';
 
 const SIZE = 200;
-
-/** The library is large, so it loads on demand. Should that fail, the six characters still serve. */
-export const loadQrCode = (): Promise<{
-  default: ComponentType<QRCodeProps>;
-}> => import('react-native-qrcode-svg').catch(() => ({ default: () => null }));
 
 const QrCode = lazy(loadQrCode);
 

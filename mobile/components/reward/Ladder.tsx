@@ -8,7 +8,7 @@ import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { CARD_SHADOW } from '@/constants/theme';
 import { rewardIcon } from './reward-icon';
-import { formatPoints, shortfallWords } from './reward-wording';
+import { formatPoints, formatShortfall } from './reward-wording';
 
 const RAIL = { climbed: 'bg-primary-600', ahead: 'bg-background-200', none: '' };
 type Rail = keyof typeof RAIL;
@@ -76,7 +76,6 @@ function ReachedStep({ step, onRedeem }: { step: RewardStep } & Pick<LadderProps
 }
 
 function StepAhead({ step, rewards }: { step: RewardStep; rewards: Rewards }) {
-  const { toGo, spend } = shortfallWords(step, rewards);
   return (
     <View accessible className={stepCard('muted')}>
       <View className="flex-row flex-wrap items-baseline justify-between gap-x-2">
@@ -87,7 +86,9 @@ function StepAhead({ step, rewards }: { step: RewardStep; rewards: Rewards }) {
           {formatPoints(step.cost)}
         </Text>
       </View>
-      <Text size="sm" tone="muted">{`${toGo} · ${spend}`}</Text>
+      <Text size="sm" tone="muted">
+        {formatShortfall(step, rewards)}
+      </Text>
     </View>
   );
 }

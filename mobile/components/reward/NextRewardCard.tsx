@@ -1,11 +1,12 @@
 import { positionOn } from '@loyalty/domain/ladder';
+import { formatCount } from '@loyalty/domain/money';
 import { router } from 'expo-router';
 import { CardRow } from '@/components/layout/CardRow';
 import { Text } from '@/components/ui/text';
 import { useScreenQuery } from '@/hooks/useScreenQuery';
 import { useRewardsQuery } from '@/services/reward';
-import { formatPoints, shortfallWords } from './reward-wording';
-import { Staircase } from './Staircase';
+import { rewardIcon } from './reward-icon';
+import { formatPoints, formatShortfall } from './reward-wording';
 
 /** The best reward that the balance pays for, and the one after it. */
 export function NextRewardCard() {
@@ -13,29 +14,26 @@ export function NextRewardCard() {
   if (!rewards) return null;
 
   const { best, next } = positionOn(rewards.steps, rewards.balance);
-  const shortfall = next && shortfallWords(next, rewards);
-  const row = {
-    testID: 'next-reward',
-    leading: <Staircase rewards={rewards} className="h-8 w-10 gap-px" />,
-    onPress: () => router.navigate('/rewards'),
-  };
+  const shown = best ?? next;
+  if (!shown) return null;
 
-  if (best) {
-    return (
-      <CardRow {...row} title={best.title}>
-        <Text size="sm" bold tone="primary">{`Yours now for ${formatPoints(best.cost)}`}</Text>
-        {shortfall && (
-          <Text size="sm" tone="muted">{`Next: ${next.title}, ${shortfall.toGo}`}</Text>
-        )}
-      </CardRow>
-    );
-  }
-  if (!shortfall) return null;
   return (
     <CardRow
-      {...row}
-      title={`Next: ${next.title}`}
-      subtitle={`${shortfall.toGo} · ${shortfall.spend}`}
-    />
+      testID="next-reward"
+      icon={rewardIcon(shown.title)}
+      title={best ? best.title : `Next: ${shown.title}`}
+      onPress={() => router.navigate('/rewards')}
+    >
+      {best && (
+        <Text size="sm" bold tone="primary">{`Yours now for ${formatPoints(best.cost)}`}</Text>
+      )}
+      {next && (
+        <Text size="sm" tone="muted">
+          {best
+            ? `${formatCount(next.cost - rewards.balance)} more: ${next.title}`
+            : formatShortfall(next, rewards)}
+        </Text>
+      )}
+    </CardRow>
   );
 }

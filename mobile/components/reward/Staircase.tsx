@@ -2,17 +2,17 @@ import type { Rewards } from '@loyalty/domain/api/reward';
 import { sharesClimbed } from '@loyalty/domain/ladder';
 import { View } from 'react-native';
 
-const LOWEST_PERCENT = 18;
+const LOWEST_PERCENT = 16;
 
 /** The ladder in small: a bar for each step, filled as far as the balance goes. */
-export function Staircase({ rewards, className }: { rewards: Rewards; className: string }) {
+export function Staircase({ rewards }: { rewards: Rewards }) {
   const costs = rewards.steps.map(({ cost }) => cost);
   return (
-    <View aria-hidden className={`flex-row items-end ${className}`}>
+    <View aria-hidden className="mb-3 h-16 max-w-36 flex-1 flex-row items-end gap-px">
       {sharesClimbed(costs, rewards.balance).map((share, index) => (
         <View
           key={index}
-          className="flex-1 justify-end overflow-hidden rounded-sm bg-background-200"
+          className="flex-1 justify-end bg-background-200"
           style={{
             height: `${LOWEST_PERCENT + ((100 - LOWEST_PERCENT) * index) / (costs.length - 1 || 1)}%`,
           }}

@@ -4,7 +4,7 @@ import type { IconName } from '@/components/ui/icon';
 // By its words, since a manager can turn any step into another reward.
 const REWARD_ICONS: [words: RegExp, icon: IconName][] = [
   [/\bbirthday\b/i, 'cake'],
-  [/\b(golf|balls?|bays?)\b/i, 'sports-golf'],
+  [/\b(golf|balls?|bays?)\b/i, 'golf-course'],
   [/\bbottles?\b/i, 'liquor'],
   [/\boff\b/i, 'sell'],
   [/\b(wine|glass)\b/i, 'wine-bar'],
