@@ -1,5 +1,6 @@
 // Plays a venue's random year through the real services, beside an independent model of the rules.
 // SIMULATION_DAYS and SIMULATION_SEED set its length and its dice.
+import { tierEditSchema } from '@loyalty/domain/api/tier';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@loyalty/domain/calendar';
 import { TIERS } from '@loyalty/domain/tiers';
 import { expect, test } from 'vitest';
@@ -8,8 +9,9 @@ import { runDueJobs } from '../src/jobs/schedule';
 import { storeChecks } from '../src/services/check';
 import { submitClaim } from '../src/services/claim';
 import { cancelRedemption, redeem } from '../src/services/redemption';
-import { refundExpiredCodesOf } from '../src/services/redemption-expiry';
+import { refundExpiredCodes, refundExpiredCodesOf } from '../src/services/redemption-expiry';
 import { editStep } from '../src/services/reward-step';
+import { recomputeTiers } from '../src/services/standing';
 import { editTier, getTierStanding } from '../src/services/tier';
 import { markCodeUsed } from '../src/services/verification';
 import { isoInstant } from '../src/venue-time';
@@ -127,7 +129,7 @@ async function openSimulation() {
       model.thresholds[level] = [0, 200_00, 700_00, 1400_00][level] + below(200_00);
       model.percents[level] = [0, 105, 120, 140][level] + below(15);
       const { tiers } = await getTierStanding(ctx, { memberId: staffId });
-      const { perks, ...rule } = tiers[level];
+      const rule = { ...tierEditSchema.parse(tiers[level]), tier: TIERS[level] };
       const [minSpend90dCents, percent] = [model.thresholds[level], model.percents[level]];
       await editTier(ctx, { ...rule, minSpend90dCents, multiplier: percent / 100 });
       return 'retiered';
@@ -148,14 +150,17 @@ async function openSimulation() {
     const soon = () => 1 + below(8 * MINUTE_MS);
     const deadline = (codes.at(-1)?.modelled.issuedAt ?? 0) + 15 * MINUTE_MS - model.now;
     const gaps = [soon(), soon(), soon(), soon(), soon(), deadline - below(2), below(2 * DAY_MS)];
-    model.now += Math.max(1, pick(gaps));
+    const gap = Math.max(1, pick(gaps));
+    model.now += gap;
 
     const before = await stored();
     // Now and then the jobs are late, and only each member's own request settles their codes.
     if (below(5) === 0) {
       for (const { memberId } of people) await refundExpiredCodesOf(ctx, memberId);
     } else {
-      await runDueJobs(ctx);
+      // Running every job at every small step would only take longer.
+      const jobs = gap > HOUR_MS ? [runDueJobs] : [recomputeTiers, refundExpiredCodes];
+      for (const run of jobs) await run(ctx);
       model.runJobs();
     }
     const after = await stored();

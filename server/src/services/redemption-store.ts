@@ -21,7 +21,7 @@ export const asOf = <Row extends RedemptionRow>(row: Row, now: number): Row =>
     : row;
 
 export function presentRedemption({ clock, time }: Context, stored: RedemptionRow): Redemption {
-  const { idempotencyKey, period, ...row } = asOf(stored, clock.now());
+  const row = asOf(stored, clock.now());
   return {
     ...row,
     ...time.stamp('createdAt', row.createdAt),
