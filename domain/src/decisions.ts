@@ -37,7 +37,7 @@ export function offersFor(claim: DecidedClaim, check: DecidedCheck): Offer[] {
   const { review, points, multiplierHundredths } = claim;
   const kept = keptCents(check);
   const earned = basePointsFor(kept, multiplierHundredths) + VISIT_POINTS;
-  const isPartlyRefunded = review === 'refunded' && kept > 0;
+  const isPartlyRefunded = review === 'refunded' && kept > 0 && earned < points;
 
   const offers: [isOpen: boolean, Offer][] = [
     [review === 'held' && canEarn(check), { decision: 'approve', points: earned }],

@@ -14,6 +14,7 @@ export interface CheckAmounts {
 }
 
 export interface DatedCheck {
+  status: 'open' | 'closed' | 'voided';
   totalCents: number;
   openedAt: number;
   businessDay: Day;
@@ -30,7 +31,13 @@ export function pickCheck<Check extends DatedCheck>(
   sameNumber: readonly Check[],
   claim: { visitDate: Day | null; enteredTotalCents: number },
 ): Check | undefined {
-  const latestFirst = [...sameNumber].sort((a, b) => b.openedAt - a.openedAt);
+  // A duplicate that was rung up and voided must not hide the sale beside it.
+  const isVoid = (check: Check) => Number(check.status === 'voided');
+  const latestFirst = [...sameNumber].sort((a, b) =>
+    a.businessDay === b.businessDay
+      ? isVoid(a) - isVoid(b) || b.openedAt - a.openedAt
+      : b.openedAt - a.openedAt,
+  );
   const { visitDate, enteredTotalCents } = claim;
   if (!visitDate) return latestFirst[0];
 

@@ -48,7 +48,12 @@ const settingsSchema = z.object({
       message: 'must be whsec_ followed by at least 16 characters of base64',
     })
     .optional(),
-  POS_LOOKUP_URL: httpUrl.optional(),
+  POS_LOOKUP_URL: httpUrl
+    .refine(
+      (url) => !/^\w+:\/\/[^/?#]*@/.test(url),
+      'must hold no user or password; put a key in its query',
+    )
+    .optional(),
   TOAST_WEBHOOK_SECRET: optional,
   SQUARE_SIGNATURE_KEY: optional,
   SQUARE_NOTIFICATION_URL: httpUrl.optional(),

@@ -259,3 +259,16 @@ test.each([
   expect([status, body.message]).toEqual([400, message]);
   expect((await member.get('/claims')).body.items).toEqual([]);
 });
+
+test('a claim cannot be corrected after 14 days', async () => {
+  const venue = await startVenue();
+  const member = await venue.member();
+  const { body } = await member.claim({ number: '1', totalCents: 100 });
+  await venue.advance(15 * DAY_MS);
+  const { number } = await venue.ringUp();
+  const corrected = await member.patch(`/claims/${body.id}`, {
+    checkNumber: number,
+    enteredTotalCents: 4000,
+  });
+  expect(corrected.body.code).toBe('no_corrections_left');
+});

@@ -1,4 +1,5 @@
-import { expect, test } from 'vitest';
+import { DAY_MS } from '@loyalty/domain/calendar';
+import { expect, test, vi } from 'vitest';
 import { buildApp } from '../src/app';
 import { readSettings } from '../src/settings';
 import { atOnce, startVenue } from './support/venue';
@@ -61,4 +62,16 @@ test.each([
   [{ SQUARE_SIGNATURE_KEY: 'key' }, 'SQUARE_NOTIFICATION_URL must be set'],
 ])('the setting %j is refused by name', (setting, message) => {
   expect(() => readSettings({ VENUE_TIME_ZONE: 'UTC', ...setting })).toThrow(message);
+});
+
+test('reads go on when the writes that ride on them cannot be made', async () => {
+  const venue = await startVenue();
+  const member = await venue.member({ balance: 500 });
+  await member.post('/redemptions', { stepId: 'step-1' });
+  // The token is now due for renewal, and the code for its refund.
+  venue.clock.set(venue.clock.now() + 8 * DAY_MS);
+  vi.spyOn(venue.ctx.db, 'write').mockRejectedValue(
+    Object.assign(new Error('full'), { code: 'SQLITE_FULL' }),
+  );
+  expect((await member.get('/me')).status).toBe(200);
 });

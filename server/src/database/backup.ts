@@ -7,7 +7,7 @@ import Sqlite from 'better-sqlite3';
 import { SetupError } from '../errors';
 import { copyDatabase } from './copy';
 import { openSqlite } from './sqlite';
-import { sqliteFile } from './sqlite-file';
+import { movedFile, sqliteFile } from './sqlite-file';
 import type { Database } from './types';
 
 async function inScratchFolder<Result>(parent: string, work: (folder: string) => Promise<Result>) {
@@ -96,5 +96,7 @@ export async function moveToPostgres(to: Database, { dataDir }: { dataDir: strin
     if (!(error instanceof Sqlite.SqliteError && error.code === 'SQLITE_BUSY')) throw error;
     throw new SetupError('Stop the server first: what it writes from now on would not be moved.');
   }
-  return withSqlite(dataDir, (from) => copyDatabase(from, to));
+  const rows = await withSqlite(dataDir, (from) => copyDatabase(from, to));
+  await rename(sqliteFile(dataDir), movedFile(dataDir));
+  return rows;
 }

@@ -1,6 +1,8 @@
+import { existsSync } from 'node:fs';
 import type { Logger } from 'pino';
 import { SetupError } from '../errors';
 import type { Settings } from '../settings';
+import { movedFile } from './sqlite-file';
 import type { Database } from './types';
 
 /** Opens and migrates the venue's database. Only the engine in use is loaded. */
@@ -8,6 +10,9 @@ export async function openDatabase(
   { DATABASE_URL, DATA_DIR }: Pick<Settings, 'DATABASE_URL' | 'DATA_DIR'>,
   log: Logger,
 ): Promise<Database> {
+  if (!DATABASE_URL && existsSync(movedFile(DATA_DIR))) {
+    throw new SetupError('This venue has moved to PostgreSQL, so DATABASE_URL must be set.');
+  }
   try {
     return DATABASE_URL
       ? await (await import('./postgres')).openPostgres(DATABASE_URL, log)

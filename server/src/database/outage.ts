@@ -9,3 +9,8 @@ const DROPPED =
 /** Whether the database cannot be used just now, as opposed to a fault of ours. */
 export const isOutage = ({ code = '', message }: { code?: string; message: string }): boolean =>
   [SQLITE, POSTGRES, NETWORK].some((pattern) => pattern.test(code)) || DROPPED.test(message);
+
+/** For a write that can wait, so that a full disk does not stop the read that it rides on. */
+export function skipOutage(error: Error): undefined {
+  if (!isOutage(error)) throw error;
+}

@@ -2,20 +2,25 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import type { Context } from '../context';
 import { retryAppleRevocations } from '../services/apple';
 import { retryPendingClaims } from '../services/claim-lookup';
+import { refreshTally } from '../services/desk/tally';
+import { deleteOldPhotos } from '../services/photo';
 import { forgetOldAttempts } from '../services/rate-limit';
+import { refundExpiredCodes } from '../services/redemption-expiry';
 import { forgetExpiredSessions } from '../services/session';
 import { recomputeTiers } from '../services/standing';
-import { DESK_JOBS } from './desk';
-import type { Job } from './job';
-import { PHOTO_JOBS } from './photo';
-import { REWARD_JOBS } from './rewards';
+
+/** A sweep over whatever is due. Running it early, twice, or on two servers is harmless. */
+interface Job {
+  run(ctx: Context): Promise<void>;
+  everySeconds: number;
+}
 
 const JOBS: Job[] = [
   { run: recomputeTiers, everySeconds: 60 },
   { run: retryPendingClaims, everySeconds: 10 },
-  ...REWARD_JOBS,
-  ...PHOTO_JOBS,
-  ...DESK_JOBS,
+  { run: refundExpiredCodes, everySeconds: 10 },
+  { run: deleteOldPhotos, everySeconds: 600 },
+  { run: refreshTally, everySeconds: 15 },
   { run: retryAppleRevocations, everySeconds: 600 },
   { run: forgetOldAttempts, everySeconds: 600 },
   { run: forgetExpiredSessions, everySeconds: 3600 },

@@ -1,6 +1,7 @@
 import { redemptionRoutes } from '@loyalty/domain/api/redemption';
 import { rewardRoutes } from '@loyalty/domain/api/reward';
 import { tierRoutes } from '@loyalty/domain/api/tier';
+import { skipOutage } from '../database/outage';
 import { cancelRedemption, getRedemption, redeem } from '../services/redemption';
 import { refundExpiredCodesOf } from '../services/redemption-expiry';
 import { getRewards } from '../services/reward';
@@ -13,7 +14,7 @@ import { handle, type RouteGroup } from './handle';
 export const serveRewards: RouteGroup = (app, ctx) => {
   // On every route of the server, not only these.
   app.addHook('preHandler', async ({ caller }) => {
-    if (caller) await refundExpiredCodesOf(ctx, caller.id);
+    if (caller) await refundExpiredCodesOf(ctx, caller.id).catch(skipOutage);
   });
 
   handle(app, rewardRoutes.list, ({ caller }) => getRewards(ctx, { memberId: caller.id }));

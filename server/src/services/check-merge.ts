@@ -60,6 +60,9 @@ function supersedes(incoming: Facts, stored: Facts): boolean {
   if (!isSameSource) {
     if (stored.source === ORDER_TOTALS && step >= 0) return true;
     if (incoming.source === ORDER_TOTALS && incoming.totalCents !== stored.totalCents) return false;
+    // A day's payments may be only part of a bill.
+    const isPart = incoming.totalCents < stored.totalCents && step === 0;
+    if (incoming.source === PAYMENTS && isPart) return false;
   }
 
   const lead = incoming.updatedAt - stored.updatedAt;

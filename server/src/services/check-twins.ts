@@ -1,5 +1,6 @@
 // Recognising a check that another source has already told us of.
 import { addDays } from '@loyalty/domain/calendar';
+import { isFileSource } from '@loyalty/domain/check-sources';
 import type { CheckRow } from '../database/tables/claims';
 import type { Sql } from '../database/types';
 import { FILE_PRECISION_MS, type Facts } from './check-merge';
@@ -11,18 +12,24 @@ export interface Arrival {
 
 type Likeness = (stored: CheckRow, facts: Facts, hasSameId: boolean) => boolean;
 
+const closedTogether = (a: Facts, b: Facts) =>
+  a.closedAt !== null &&
+  b.closedAt !== null &&
+  Math.abs(a.closedAt - b.closedAt) <= FILE_PRECISION_MS;
+
+/** A register's own records of one closed check agree on its closing; a file's may not. */
+const areTwoSales = (a: Facts, b: Facts) =>
+  [a, b].every(({ status, source }) => status === 'closed' && !isFileSource(source)) &&
+  !closedTogether(a, b);
+
 /** Surest first, so that a vague match never takes a check that another record fits exactly. */
 const LIKENESSES: Likeness[] = [
   (_stored, _facts, hasSameId) => hasSameId,
   // Some sources give no opening time, so a tab that ran past 4 am is known by its closing.
-  (stored, { totalCents, closedAt }) =>
-    stored.totalCents === totalCents &&
-    stored.closedAt !== null &&
-    closedAt !== null &&
-    Math.abs(stored.closedAt - closedAt) <= FILE_PRECISION_MS,
+  (stored, facts) => stored.totalCents === facts.totalCents && closedTogether(stored, facts),
   (stored, facts) =>
     stored.businessDay === facts.businessDay && stored.totalCents === facts.totalCents,
-  (stored, facts) => stored.businessDay === facts.businessDay,
+  (stored, facts) => stored.businessDay === facts.businessDay && !areTwoSales(stored, facts),
   // A file with dates but no times puts the small hours on the next day.
   (stored, facts) =>
     stored.closedDay !== null &&

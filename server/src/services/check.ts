@@ -11,7 +11,7 @@ import type { Sql } from '../database/types';
 import { recordOf, type CheckRecord } from '../pos/record';
 import { FACT_COLUMNS, factsOf, mergeFacts, type Facts } from './check-merge';
 import { findTwins, type Arrival } from './check-twins';
-import { followRefund } from './crediting';
+import { followCheck } from './crediting';
 import { settleWaitingClaims } from './settling';
 import { writeState } from './state';
 
@@ -114,7 +114,9 @@ async function storeArrivals(ctx: Context, tx: Sql, arrivals: Arrival[], source:
     const before = stored.get(externalId);
     if (!before) continue;
     await updateCheck(tx, check);
-    if (keptCents(check) < keptCents(before)) await followRefund(ctx, tx, check);
+    if (keptCents(check) !== keptCents(before) || check.status !== before.status) {
+      await followCheck(ctx, tx, check);
+    }
   }
 
   if (changed.size > 0) {

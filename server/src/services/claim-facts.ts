@@ -44,27 +44,41 @@ const selectOnDay = prepared(
       .where((eb) => eb.or({ businessDay: day, openedDay: day, closedDay: day })),
 );
 
-const selectLatest = prepared((sql, { number, day }: { number: string; day: Day }) =>
+const selectOnLatestDay = prepared((sql, { number, day }: { number: string; day: Day }) =>
   checksWithClaimant(sql)
     .where('number', '=', number)
-    .where('businessDay', '<=', day)
-    .orderBy('businessDay', 'desc')
-    .orderBy('openedAt', 'desc')
-    .limit(1),
+    .where('businessDay', '=', (eb) =>
+      eb
+        .selectFrom('checks')
+        .select(({ fn }) => fn.max('businessDay').as('latest'))
+        .where('number', '=', number)
+        .where('businessDay', '<=', day),
+    ),
 );
 
-export type ClaimedCheck = Awaited<ReturnType<typeof selectLatest>>[number];
+export const selectCheck = prepared((sql, { checkId }: { checkId: string }) =>
+  checksWithClaimant(sql).where('checks.id', '=', checkId),
+);
+
+export type ClaimedCheck = Awaited<ReturnType<typeof selectCheck>>[number];
 export type ClaimValues = Pick<
   ClaimRow,
   'checkNumber' | 'visitDate' | 'enteredTotalCents' | 'submittedAt'
 >;
 
-export async function findCheckFor({ time }: Context, sql: Sql, claim: ClaimValues) {
+export async function findCheckFor(
+  { time }: Context,
+  sql: Sql,
+  claim: ClaimValues & Partial<ClaimRow>,
+) {
+  // A manager is being asked about this very check.
+  if (claim.review === 'held' && claim.checkId)
+    return (await selectCheck(sql, { checkId: claim.checkId }))[0];
   const { checkNumber: number, visitDate: day } = claim;
   const sameNumber = day
     ? await selectOnDay(sql, { number, day, from: addDays(day, -LONGEST_OPEN_DAYS) })
     : // A waiting claim cannot mean a check from a later day that reuses its number.
-      await selectLatest(sql, { number, day: time.businessDay(claim.submittedAt) });
+      await selectOnLatestDay(sql, { number, day: time.businessDay(claim.submittedAt) });
   return pickCheck(sameNumber, claim);
 }
 

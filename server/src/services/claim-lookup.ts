@@ -2,7 +2,7 @@
 import { DAY_MS } from '@loyalty/domain/calendar';
 import { CLAIM_WINDOW_DAYS, totalsAgree } from '@loyalty/domain/matching';
 import type { Context } from '../context';
-import { askRegister } from '../pos/lookup';
+import { askRegister, BadAnswer } from '../pos/lookup';
 import { isLiveSource, storeChecks } from './check';
 import { findCheckFor, type ClaimValues } from './claim-facts';
 import { loadClaim } from './claim-store';
@@ -26,8 +26,8 @@ export async function refreshCheck(ctx: Context, claim: ClaimValues) {
 
   const since = ctx.clock.now() - LOOK_BACK_MS;
   const checks = await askRegister(url, claim.checkNumber, since).catch((error: Error) => {
-    // Only the kind of failure: its message may repeat an address that holds a key.
-    ctx.log.warn({ failure: error.name }, 'The register lookup failed');
+    const failure = error instanceof BadAnswer ? error.message : error.name;
+    ctx.log.warn({ failure }, 'The register lookup failed');
   });
   if (checks?.length) await storeChecks(ctx, { checks, source: 'lookup' });
   return { isRegisterDown: !checks };

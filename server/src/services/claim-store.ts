@@ -1,7 +1,8 @@
 // Reading and writing whole claim rows, and their form in the API.
 import type { Breakdown, Claim } from '@loyalty/domain/api/claim';
+import { DAY_MS } from '@loyalty/domain/calendar';
 import { VISIT_POINTS } from '@loyalty/domain/earning';
-import { CORRECTIONS_PER_CLAIM } from '@loyalty/domain/matching';
+import { CLAIM_WINDOW_DAYS, CORRECTIONS_PER_CLAIM } from '@loyalty/domain/matching';
 import { reasonText } from '@loyalty/domain/verdict';
 import type { Context } from '../context';
 import { pickColumns, prepared } from '../database/prepared';
@@ -64,9 +65,12 @@ export async function loadClaim(sql: Sql, which: { claimId: string; memberId?: s
   return claim;
 }
 
-export function correctionsLeft({ status, reasonCode, corrections }: ClaimRow): number {
+export function correctionsLeft({ clock }: Context, claim: ClaimRow): number {
+  const { status, reasonCode } = claim;
   const isFinal = status === 'credited' || reasonCode === 'declined' || reasonCode === 'moved';
-  return isFinal ? 0 : CORRECTIONS_PER_CLAIM - corrections;
+  // Or old claims could be hoarded, and corrected into new receipts past the daily cap.
+  const isStale = clock.now() - claim.createdAt > CLAIM_WINDOW_DAYS * DAY_MS;
+  return isFinal || isStale ? 0 : CORRECTIONS_PER_CLAIM - claim.corrections;
 }
 
 function breakdownOf(claim: ClaimRow): Breakdown | null {
@@ -84,7 +88,7 @@ function breakdownOf(claim: ClaimRow): Breakdown | null {
   };
 }
 
-export function presentClaim({ time }: Context, claim: ClaimRow): Claim {
+export function presentClaim(ctx: Context, claim: ClaimRow): Claim {
   const { reasonCode, posTotalCents, posDate } = claim;
   const shown =
     claim.status === 'mismatch' && posTotalCents !== null && posDate
@@ -103,12 +107,12 @@ export function presentClaim({ time }: Context, claim: ClaimRow): Claim {
     posCheckId: posTotalCents === null ? null : claim.checkId,
     posDate,
     isSlip: claim.isSlip === 1,
-    correctionsLeft: correctionsLeft(claim),
+    correctionsLeft: correctionsLeft(ctx, claim),
     isDisputed: claim.review === 'disputed',
     isReversed: claim.reversedAt !== null,
     breakdown: breakdownOf(claim),
     imagePath: claim.hasPhoto ? `/claims/${claim.id}/photo` : null,
     attempts: claim.attempts,
-    ...time.stamp('createdAt', claim.createdAt),
+    ...ctx.time.stamp('createdAt', claim.createdAt),
   };
 }

@@ -102,9 +102,9 @@ export async function submitClaim(
 }
 
 /** False for a repeat of the last correction, which changes nothing. */
-function isCorrection(claim: ClaimRow, values: ClaimValues): boolean {
+function isCorrection(ctx: Context, claim: ClaimRow, values: ClaimValues): boolean {
   if (hasValues(claim, values)) return false;
-  if (correctionsLeft(claim) > 0) return true;
+  if (correctionsLeft(ctx, claim) > 0) return true;
   throw claim.status === 'credited'
     ? conflict('already_credited', 'This receipt has already been credited.')
     : conflict('no_corrections_left', 'This claim can no longer be corrected. Scan it again.');
@@ -112,11 +112,11 @@ function isCorrection(claim: ClaimRow, values: ClaimValues): boolean {
 
 export async function correctClaim(ctx: Context, input: ClaimInput & OwnClaim): Promise<Claim> {
   const values = valuesOf(ctx, input);
-  const mayAsk = isCorrection(await loadClaim(ctx.db.read, input), values);
+  const mayAsk = isCorrection(ctx, await loadClaim(ctx.db.read, input), values);
   const register = mayAsk ? await refreshCheck(ctx, values) : {};
   const settled = await ctx.db.write(async (tx) => {
     const claim = await loadClaim(tx, input);
-    if (!isCorrection(claim, values)) return claim;
+    if (!isCorrection(ctx, claim, values)) return claim;
     const counts = { corrections: claim.corrections + 1, attempts: claim.attempts + 1 };
     return settleClaim(ctx, tx, { ...claim, ...UNJUDGED, ...values, ...counts }, register);
   });

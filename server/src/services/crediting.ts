@@ -70,15 +70,23 @@ async function rejectHeldClaims(tx: Sql, { checkId, memberId }: ClaimRow): Promi
   }
 }
 
-/** A refund or void after a credit lowers the spend and calls a manager. It never takes points. */
-export async function followRefund(ctx: Context, tx: Sql, check: CheckRow): Promise<void> {
-  const lowered = await tx
-    .updateTable('claims')
-    .set({ spendCents: keptCents(check), review: 'refunded' })
+/**
+ * A refund or void after a credit lowers the spend and calls a manager; paying the check again
+ * undoes both. It never takes points. While the check is reopened, its total means nothing yet.
+ */
+export async function followCheck(ctx: Context, tx: Sql, check: CheckRow): Promise<void> {
+  if (check.status === 'open') return;
+  const claim = await tx
+    .selectFrom('claims')
+    .selectAll()
     .where('checkId', '=', check.id)
     .where('status', '=', CREDITED)
-    .where('spendCents', '>', keptCents(check))
-    .returning('memberId')
     .executeTakeFirst();
-  if (lowered) await recountSpend(ctx, tx, lowered.memberId);
+  if (!claim?.earnedOnCents || claim.reversedAt !== null) return;
+
+  const spendCents = Math.min(keptCents(check), claim.earnedOnCents);
+  if (spendCents === claim.spendCents) return;
+  const review = spendCents < claim.earnedOnCents ? 'refunded' : null;
+  await saveClaim(tx, { ...claim, spendCents, review });
+  await recountSpend(ctx, tx, claim.memberId);
 }

@@ -7,6 +7,7 @@ import { prepared } from '../database/prepared';
 import type { Sql } from '../database/types';
 import { conflict, notFound } from '../errors';
 import { postPoints } from './ledger';
+import { loadLivingMember } from './member';
 import { issueCode, issuedCodes, presentRedemption, refundCode } from './redemption-store';
 import { loadSteps } from './reward-step';
 
@@ -48,6 +49,7 @@ export async function redeem(ctx: Context, request: RedeemRequest): Promise<Rede
     const repeat = await findRepeat(tx, request);
     if (repeat) return repeat;
 
+    await loadLivingMember(tx, memberId);
     const { title, cost } = await stepOnOffer(tx, request);
     const createdAt = ctx.clock.now();
     const expiresAt = createdAt + CODE_MINUTES * MINUTE_MS;

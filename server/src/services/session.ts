@@ -5,6 +5,7 @@ import type { Tier } from '@loyalty/domain/tiers';
 import { jwtVerify, SignJWT } from 'jose';
 import type { Context } from '../context';
 import { newId } from '../database/ids';
+import { skipOutage } from '../database/outage';
 import { prepared } from '../database/prepared';
 import type { Database, Sql } from '../database/types';
 import { Refusal } from '../errors';
@@ -100,7 +101,7 @@ export async function authenticate(
 
   const isAgeing = payload.exp * 1000 - now < LIFETIME_MS - RENEW_AFTER_MS;
   if (!isAgeing && payload.role === caller.role) return { caller };
-  return { caller, freshToken: await issueToken(ctx, caller, caller.sessionId) };
+  return { caller, freshToken: await issueToken(ctx, caller, caller.sessionId).catch(skipOutage) };
 }
 
 export async function endSession({ db }: Context, { sessionId }: Caller): Promise<void> {

@@ -1,5 +1,6 @@
 // Judging a claim and recording the verdict: when it is made, retried, or its check arrives.
 import { DAY_MS, MINUTE_MS } from '@loyalty/domain/calendar';
+import { canEarn } from '@loyalty/domain/decisions';
 import { CLAIM_WINDOW_DAYS, totalsAgree } from '@loyalty/domain/matching';
 import { judgeClaim, type Verdict } from '@loyalty/domain/verdict';
 import type { Context } from '../context';
@@ -110,7 +111,9 @@ const selectWaiting = prepared((sql, { number, now }: { number: string; now: num
 function isSettledBy(claim: ClaimRow, check: ClaimedCheck): boolean {
   if (claim.status === 'pending') return true;
   if (claim.reasonCode === 'timed_out') return check.status !== 'open';
-  const isNews = claim.status === 'mismatch' || check.id !== claim.checkId;
+  const wasUnpaid = claim.reasonCode === 'voided' || claim.reasonCode === 'zero_total';
+  const isNews =
+    claim.status === 'mismatch' || check.id !== claim.checkId || (wasUnpaid && canEarn(check));
   return isNews && !check.claimedBy && totalsAgree(claim.enteredTotalCents, check.totalCents);
 }
 

@@ -10,6 +10,8 @@ import { loadClaimant, type ClaimedCheck } from '../claim-facts';
 import { saveClaim, UNJUDGED } from '../claim-store';
 import { creditClaim } from '../crediting';
 import { recordManagerAction, type NewManagerAction } from '../manager-action';
+import { selectIssuedTo } from '../redemption';
+import { refundCode } from '../redemption-store';
 import { recountSpend } from '../standing';
 import { deletedMember, postAdjustment } from './adjusting';
 import { getCase, loadCase } from './cases';
@@ -19,9 +21,17 @@ export const ownCase = () => notAllowed('Another manager must decide a claim tha
 export const caseChanged = () =>
   conflict('case_changed', 'This claim has changed since you opened it. Look at it again.');
 
-/** Taking points back stops at a zero balance. */
-export const takeAtMost = (points: number, { balance }: DeskMember): number =>
-  0 - Math.min(points, balance);
+/** How much can be taken back, as a negative. It stops at zero, once open codes are cashed in. */
+export async function takeAtMost(ctx: Context, tx: Sql, points: number, member: DeskMember) {
+  let { balance } = member;
+  // Points parked in a code would otherwise come back when it expired.
+  for (const code of await selectIssuedTo(tx, { memberId: member.id })) {
+    if (balance >= points || code.cost === 0) continue;
+    await refundCode(ctx, tx, code);
+    balance += code.cost;
+  }
+  return 0 - Math.min(points, balance);
+}
 
 interface Deciding {
   claim: ClaimRow;
@@ -32,11 +42,11 @@ interface Deciding {
   record: Omit<NewManagerAction, 'action'>;
 }
 
-const takeBack = (ctx: Context, tx: Sql, deciding: Deciding, what: string) =>
+const takeBack = async (ctx: Context, tx: Sql, deciding: Deciding, what: string) =>
   postAdjustment(ctx, tx, {
     ...deciding.record,
     action: 'claim_reversed',
-    points: takeAtMost(-deciding.points, deciding.member),
+    points: await takeAtMost(ctx, tx, -deciding.points, deciding.member),
     description: `Check ${deciding.check.number} ${what}`,
   });
 

@@ -82,7 +82,7 @@ async function move(ctx: Context, tx: Sql, request: Move): Promise<string> {
     memberId: holder.id,
     action: 'check_moved_away',
     refId: claim.id,
-    points: takeAtMost(pointsHeldBy(claim), holder),
+    points: await takeAtMost(ctx, tx, pointsHeldBy(claim), holder),
     // Nothing more is written about someone who asked to be forgotten.
     note: holder.isDeleted ? undefined : note,
     description: `Check ${check.number} moved to another member`,

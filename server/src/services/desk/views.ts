@@ -5,7 +5,7 @@ import type { ClaimRow } from '../../database/tables/claims';
 import type { MemberRow } from '../../database/tables/members';
 import type { Sql } from '../../database/types';
 import { notFound } from '../../errors';
-import { checksWithClaimant, type ClaimedCheck } from '../claim-facts';
+import { selectCheck, type ClaimedCheck } from '../claim-facts';
 import { presentClaim } from '../claim-store';
 
 export const selectMembers = (sql: Sql) =>
@@ -16,7 +16,6 @@ export const presentMember = ({
   ...member
 }: Omit<DeskMember, 'isDeleted'> & Pick<MemberRow, 'deletedAt'>): DeskMember => ({
   ...member,
-  name: deletedAt === null ? member.name : 'Deleted member',
   isDeleted: deletedAt !== null,
 });
 
@@ -34,7 +33,7 @@ export async function loadMembers(sql: Sql, ids: string[]): Promise<(id: string)
 export const loadMember = async (sql: Sql, id: string) => (await loadMembers(sql, [id]))(id);
 
 export async function loadCheck(sql: Sql, id: string): Promise<ClaimedCheck> {
-  const check = await checksWithClaimant(sql).where('checks.id', '=', id).executeTakeFirst();
+  const [check] = await selectCheck(sql, { checkId: id });
   if (!check) throw notFound('check');
   return check;
 }
