@@ -129,7 +129,7 @@ describe('a refund after a credit', () => {
     const ledger = (await member.get('/ledger')).body.items;
     expect(ledger[0]).toMatchObject({
       points: -1010,
-      description: `Check ${check.number} reversed`,
+      description: `Check #${check.number} reversed`,
     });
     expect(JSON.stringify(ledger)).not.toContain('Walked out');
     expect((await desk.view(claim)).actions).toMatchObject([{ note: 'Walked out', points: -1010 }]);

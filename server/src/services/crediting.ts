@@ -50,10 +50,15 @@ export async function creditClaim(ctx: Context, tx: Sql, credit: Credit): Promis
   };
   await saveClaim(tx, credited);
 
-  const description = `Check ${check.number}, ${formatCents(spendCents)}`;
+  const description = `Check #${check.number}, ${formatCents(spendCents)}`;
   await postPoints(ctx, tx, memberId, [
     { type: 'receipt', points: basePoints, refId, description },
-    { type: 'visit', points: VISIT_POINTS, refId, description: `Visit, check ${check.number}` },
+    {
+      type: 'visit',
+      points: VISIT_POINTS,
+      refId,
+      description: `Visit credit, check #${check.number}`,
+    },
   ]);
   await saveStanding(tx, { id: memberId, spend90dCents, tier });
   if (claimant.referredBy) await settleReferral(ctx, tx, { refereeId: memberId });

@@ -47,7 +47,7 @@ const takeBack = async (ctx: Context, tx: Sql, deciding: Deciding, what: string)
     ...deciding.record,
     action: 'claim_reversed',
     points: await takeAtMost(ctx, tx, -deciding.points, deciding.member),
-    description: `Check ${deciding.check.number} ${what}`,
+    description: `Check #${deciding.check.number} ${what}`,
   });
 
 const EFFECTS: Record<Decision, (ctx: Context, tx: Sql, deciding: Deciding) => Promise<void>> = {

@@ -85,7 +85,7 @@ async function move(ctx: Context, tx: Sql, request: Move): Promise<string> {
     points: await takeAtMost(ctx, tx, pointsHeldBy(claim), holder),
     // Nothing more is written about someone who asked to be forgotten.
     note: holder.isDeleted ? undefined : note,
-    description: `Check ${check.number} moved to another member`,
+    description: `Check #${check.number} moved to another member`,
   });
 
   const credited = await creditClaim(ctx, tx, {
