@@ -1,6 +1,4 @@
-import helmet from '@fastify/helmet';
 import swagger from '@fastify/swagger';
-import { SERVER_TIME_HEADER } from '@loyalty/domain/api/route';
 import fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 import { version } from '../../package.json';
@@ -13,6 +11,7 @@ import { serveClaims } from './routes/claim';
 import { serveDesk } from './routes/desk';
 import { answerFailure } from './routes/failures';
 import { enforceAccess, type RouteGroup } from './routes/handle';
+import { setCommonHeaders } from './routes/headers';
 import { serveMember } from './routes/member';
 import { serveOutings } from './routes/outings';
 import { servePhotos } from './routes/photo';
@@ -51,22 +50,6 @@ export async function buildApp(ctx: Context, extras: RouteGroup[] = []): Promise
     frameworkErrors: answerFailure,
   });
 
-  await app.register(helmet, {
-    // With helmet's opener policy, this lets the browser's text recognition use threads.
-    crossOriginEmbedderPolicy: true,
-    contentSecurityPolicy: {
-      directives: {
-        scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
-        styleSrc: ["'self'", "'unsafe-inline'"],
-        fontSrc: ["'self'", 'data:'],
-        imgSrc: ["'self'", 'data:', 'blob:'],
-        mediaSrc: ["'self'", 'blob:'],
-        connectSrc: ["'self'", 'data:', 'blob:'],
-        workerSrc: ["'self'", 'blob:'],
-        upgradeInsecureRequests: null,
-      },
-    },
-  });
   await app.register(swagger, {
     openapi: {
       openapi: '3.1.0',
@@ -76,11 +59,7 @@ export async function buildApp(ctx: Context, extras: RouteGroup[] = []): Promise
     transform: jsonSchemaTransform,
   });
 
-  app.addHook('onRequest', (request, reply, done) => {
-    reply.header(SERVER_TIME_HEADER, ctx.clock.now());
-    if (request.routeOptions.config.route) reply.header('cache-control', 'no-store');
-    done();
-  });
+  setCommonHeaders(app, ctx);
   app.setErrorHandler(answerFailure);
   app.setNotFoundHandler((request, reply) => answerFailure(notFound('address'), request, reply));
   validateWithZod(app);

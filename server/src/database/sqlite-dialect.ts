@@ -3,11 +3,13 @@ import {
   SqliteAdapter,
   SqliteIntrospector,
   SqliteQueryCompiler,
-  type CompiledQuery,
-  type DatabaseConnection,
-  type Dialect,
+  ValueNode,
+  type Kysely,
+  type LimitNode,
   type QueryResult,
 } from 'kysely';
+import { buildSql } from './build-sql';
+import type { Sql, Statement } from './types';
 
 const MAX_CACHED_STATEMENTS = 1000;
 
@@ -18,11 +20,19 @@ class TransactionalDdlAdapter extends SqliteAdapter {
   }
 }
 
-/** Unlike Kysely's own, it keeps prepared statements and takes the write lock at BEGIN. */
-export function sqliteDialect(sqlite: Sqlite.Database): Dialect {
-  const statements = new Map<string, Sqlite.Statement>();
+class LiteralLimitCompiler extends SqliteQueryCompiler {
+  // SQLite compiles a statement afresh each time that its limit is bound.
+  protected override visitLimit(node: LimitNode): void {
+    const { limit } = node;
+    const isNumber = ValueNode.is(limit) && typeof limit.value === 'number';
+    super.visitLimit(isNumber ? { ...node, limit: ValueNode.createImmediate(limit.value) } : node);
+  }
+}
 
-  function statementFor(text: string): Sqlite.Statement {
+/** Prepares each statement once. */
+export function statementCache(sqlite: Sqlite.Database): (text: string) => Sqlite.Statement {
+  const statements = new Map<string, Sqlite.Statement>();
+  return (text) => {
     let statement = statements.get(text);
     if (!statement) {
       if (statements.size >= MAX_CACHED_STATEMENTS) statements.clear();
@@ -30,34 +40,21 @@ export function sqliteDialect(sqlite: Sqlite.Database): Dialect {
       statements.set(text, statement);
     }
     return statement;
+  };
+}
+
+const dialect = {
+  createAdapter: () => new TransactionalDdlAdapter(),
+  createIntrospector: (db: Kysely<unknown>) => new SqliteIntrospector(db),
+  createQueryCompiler: () => new LiteralLimitCompiler(),
+};
+
+/** Unlike Kysely's own dialect, it reuses statements and takes the write lock at BEGIN. */
+export function sqliteSql(statementFor: (text: string) => Sqlite.Statement): Sql {
+  function run<Row>({ sql, parameters }: Statement): QueryResult<Row> {
+    const statement = statementFor(sql);
+    if (statement.reader) return { rows: statement.all(parameters) as Row[] };
+    return { rows: [], numAffectedRows: BigInt(statement.run(parameters).changes) };
   }
-
-  const connection: DatabaseConnection = {
-    async executeQuery<Row>({ sql, parameters }: CompiledQuery): Promise<QueryResult<Row>> {
-      const statement = statementFor(sql);
-      if (statement.reader) return { rows: statement.all(parameters) as Row[] };
-      return { rows: [], numAffectedRows: BigInt(statement.run(parameters).changes) };
-    },
-    streamQuery() {
-      throw new Error('Page by id instead: an open cursor would block the connection.');
-    },
-  };
-
-  const run = (text: string) => async () => void sqlite.exec(text);
-  const nothing = async () => {};
-
-  return {
-    createAdapter: () => new TransactionalDdlAdapter(),
-    createIntrospector: (db) => new SqliteIntrospector(db),
-    createQueryCompiler: () => new SqliteQueryCompiler(),
-    createDriver: () => ({
-      init: nothing,
-      acquireConnection: async () => connection,
-      releaseConnection: nothing,
-      beginTransaction: run('begin immediate'),
-      commitTransaction: run('commit'),
-      rollbackTransaction: run('rollback'),
-      destroy: nothing,
-    }),
-  };
+  return buildSql(dialect, { engine: 'sqlite', run }, 'begin immediate');
 }

@@ -1,11 +1,11 @@
 import { mkdirSync, writeFileSync } from 'node:fs';
 import Sqlite from 'better-sqlite3';
-import { Kysely } from 'kysely';
+import { backgroundCheckpointer } from './checkpointer';
 import { migrate } from './migrate';
-import { sharedCommitWriter } from './shared-commit';
-import { sqliteDialect } from './sqlite-dialect';
+import { LOCK_WAIT_MS, sharedCommitWriter } from './shared-commit';
+import { sqliteSql, statementCache } from './sqlite-dialect';
 import { sqliteFile } from './sqlite-file';
-import type { Database, Tables } from './types';
+import type { Database } from './types';
 
 export async function openSqlite(dataDir: string): Promise<Database> {
   const file = sqliteFile(dataDir);
@@ -13,7 +13,7 @@ export async function openSqlite(dataDir: string): Promise<Database> {
   mkdirSync(dataDir, { recursive: true, mode: 0o700 });
   writeFileSync(file, '', { flag: 'a', mode: 0o600 });
 
-  const writer = new Sqlite(file, { timeout: 10_000 });
+  const writer = new Sqlite(file, { timeout: LOCK_WAIT_MS });
   writer.pragma('journal_mode = WAL');
   // WAL mode's default syncs only now and then.
   writer.pragma('synchronous = FULL');
@@ -23,26 +23,35 @@ export async function openSqlite(dataDir: string): Promise<Database> {
   writer.pragma('secure_delete = ON');
   writer.pragma('temp_store = MEMORY');
 
-  const tx = new Kysely<Tables>({ dialect: sqliteDialect(writer) });
+  const onWriter = statementCache(writer);
+  const tx = sqliteSql(onWriter);
   await migrate(tx, 'sqlite').catch((error: unknown) => {
     writer.close();
     throw error;
   });
 
   const reader = new Sqlite(file, { readonly: true });
-  const { write, idle } = sharedCommitWriter(writer, tx);
+  const onReader = statementCache(reader);
+  // Each commit empties the reader's page cache, so between commits the writer reads.
+  function forReading(text: string) {
+    const statement = (writer.inTransaction ? onReader : onWriter)(text);
+    if (!statement.readonly) throw new Error('A change must go through db.write');
+    return statement;
+  }
+
+  const checkpointer = backgroundCheckpointer(file);
+  const { write, idle } = sharedCommitWriter(writer, tx, checkpointer.countWrites);
   return {
     engine: 'sqlite',
-    read: new Kysely<Tables>({ dialect: sqliteDialect(reader) }),
+    read: sqliteSql(forReading),
     write,
     async snapshot(work) {
       const frozen = new Sqlite(file, { readonly: true }).exec('begin');
-      return work(new Kysely<Tables>({ dialect: sqliteDialect(frozen) })).finally(() =>
-        frozen.close(),
-      );
+      return work(sqliteSql(statementCache(frozen))).finally(() => frozen.close());
     },
     async close() {
       await idle();
+      await checkpointer.close();
       reader.close();
       writer.close();
     },

@@ -1,4 +1,4 @@
-import type { Kysely } from 'kysely';
+import type { Kysely, QueryResult } from 'kysely';
 import type { AccountTables } from './tables/account';
 import type { ClaimTables } from './tables/claims';
 import type { MemberTables } from './tables/members';
@@ -13,10 +13,22 @@ export type Tables = MemberTables &
   AccountTables &
   RegisterTables;
 
-/** Where queries run: `db.read`, or the transaction that `db.write` hands out. */
-export type Sql = Kysely<Tables>;
-
 export type Engine = 'sqlite' | 'postgres';
+
+export interface Statement {
+  sql: string;
+  parameters: readonly unknown[];
+  /** Given to a statement that will run again, so that its plan is worth keeping. */
+  name?: string;
+}
+
+export interface Runner {
+  engine: Engine;
+  run<Row>(statement: Statement): QueryResult<Row> | Promise<QueryResult<Row>>;
+}
+
+/** Where queries run: `db.read`, or the transaction that `db.write` hands out. */
+export type Sql = Kysely<Tables> & Runner;
 
 export interface Database {
   engine: Engine;

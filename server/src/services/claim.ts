@@ -1,7 +1,7 @@
 // What a member does with claims.
 import type { Claim, ClaimInput } from '@loyalty/domain/api/claim';
 import type { PageQuery } from '@loyalty/domain/api/fields';
-import { DAY_MS, type Day } from '@loyalty/domain/calendar';
+import { DAY_MS } from '@loyalty/domain/calendar';
 import { canonicalCheckNumber } from '@loyalty/domain/check-number';
 import { CLAIM_WINDOW_DAYS, CLAIMS_PER_DAY } from '@loyalty/domain/matching';
 import type { Context } from '../context';
@@ -39,39 +39,28 @@ const hasValues = (claim: ClaimValues, values: ClaimValues) =>
   claim.enteredTotalCents === values.enteredTotalCents &&
   claim.visitDate === values.visitDate;
 
-const selectByKey = prepared((sql, claim: Pick<ClaimRow, 'memberId' | 'idempotencyKey'>) =>
-  sql
-    .selectFrom('claims')
-    .selectAll()
-    .where('memberId', '=', claim.memberId)
-    .where('idempotencyKey', '=', claim.idempotencyKey),
-);
-
-const selectOldestOfLastFew = prepared((sql, { memberId }: { memberId: string }) =>
-  sql
-    .selectFrom('claims')
+const selectEarlier = prepared((sql, claim: Pick<ClaimRow, 'memberId' | 'idempotencyKey'>) => {
+  const own = sql.selectFrom('claims').where('memberId', '=', claim.memberId);
+  const underKey = own.select('id').where('idempotencyKey', '=', claim.idempotencyKey);
+  const oldestOfLastFew = own
     .select('createdDay')
-    .where('memberId', '=', memberId)
     .orderBy('id', 'desc')
-    .limit(1)
-    .offset(CLAIMS_PER_DAY - 1),
-);
-
-async function refusePastDailyCap(sql: Sql, claim: { memberId: string; createdDay: Day }) {
-  const [oldest] = await selectOldestOfLastFew(sql, claim);
-  if (oldest?.createdDay !== claim.createdDay) return;
-  const message = `You can claim ${CLAIMS_PER_DAY} receipts a day. Keep this one for tomorrow.`;
-  throw new Refusal(429, 'daily_cap', message);
-}
+    .limit((eb) => eb.lit(1))
+    .offset((eb) => eb.lit(CLAIMS_PER_DAY - 1));
+  return sql.selectNoFrom([underKey.as('repeatedId'), oldestOfLastFew.as('cappedDay')]);
+});
 
 /** The claim that this request already made, if it is a repeat. Otherwise it must fit the cap. */
 async function admit(sql: Sql, claim: ClaimRow): Promise<ClaimRow | undefined> {
-  const [first] = claim.idempotencyKey ? await selectByKey(sql, claim) : [];
-  if (!first) await refusePastDailyCap(sql, claim);
-  else if (first.corrections === 0 && !hasValues(first, claim)) {
+  const [earlier] = await selectEarlier(sql, claim);
+  if (earlier?.repeatedId) {
+    const first = await loadClaim(sql, { claimId: earlier.repeatedId });
+    if (first.corrections > 0 || hasValues(first, claim)) return first;
     throw conflict('key_reused', 'That Idempotency-Key was already used for another claim.');
   }
-  return first;
+  if (earlier?.cappedDay !== claim.createdDay) return undefined;
+  const message = `You can claim ${CLAIMS_PER_DAY} receipts a day. Keep this one for tomorrow.`;
+  throw new Refusal(429, 'daily_cap', message);
 }
 
 export async function submitClaim(

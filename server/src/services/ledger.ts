@@ -3,7 +3,7 @@ import type { LedgerEntry } from '@loyalty/domain/api/ledger';
 import type { Context } from '../context';
 import { newId } from '../database/ids';
 import { pageNewestFirst } from '../database/page';
-import { pickColumns, prepared } from '../database/prepared';
+import { pickColumns, prepared, preparedChange } from '../database/prepared';
 import type { LedgerRow } from '../database/tables/members';
 import type { Sql } from '../database/types';
 import { conflict } from '../errors';
@@ -16,31 +16,30 @@ const insertEntry = prepared((sql, row: LedgerRow) =>
   sql.insertInto('ledger').values(pickColumns(row, COLUMNS)),
 );
 
-const moveBalance = prepared((sql, { memberId, points }: { memberId: string; points: number }) =>
-  sql
-    .updateTable('members')
-    .set((eb) => ({ balance: eb('balance', '+', points) }))
-    .where('id', '=', memberId)
-    .where((eb) => eb(eb('balance', '+', points), '>=', 0))
-    .returning('balance'),
+const moveBalance = preparedChange(
+  (sql, { memberId, points }: { memberId: string; points: number }) =>
+    sql
+      .updateTable('members')
+      .set((eb) => ({ balance: eb('balance', '+', points) }))
+      .where('id', '=', memberId)
+      .where((eb) => eb(eb('balance', '+', points), '>=', 0)),
 );
 
-/** The one door for points: appends to the ledger and moves the balance. Returns the new balance. */
+/** The one door for points: appends to the ledger and moves the balance. */
 export async function postPoints(
   { clock }: Context,
   tx: Sql,
   memberId: string,
   postings: Posting[],
-): Promise<number> {
+): Promise<void> {
   const points = postings.reduce((sum, posting) => sum + posting.points, 0);
-  const [moved] = await moveBalance(tx, { memberId, points });
-  if (!moved) throw conflict('not_enough_points', 'There are not enough points for that.');
+  const hasMoved = await moveBalance(tx, { memberId, points });
+  if (!hasMoved) throw conflict('not_enough_points', 'There are not enough points for that.');
 
   const createdAt = clock.now();
   for (const posting of postings) {
     await insertEntry(tx, { ...posting, id: newId(), memberId, createdAt });
   }
-  return moved.balance;
 }
 
 export function listLedger(

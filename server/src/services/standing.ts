@@ -83,14 +83,16 @@ async function recomputeNextMembers(tx: Sql, today: Day): Promise<void> {
   await writeState(tx, PROGRESS, `${today} ${members[MEMBERS_PER_COMMIT - 1]?.id ?? DONE}`);
 }
 
+export const areTiersDue = async ({ db, clock, time }: Context): Promise<boolean> =>
+  (await progressOn(db.read, time.businessDay(clock.now()))) !== DONE;
+
 /**
  * The nightly job: once per business day, in short commits so that claims keep flowing. Its progress
  * is stored, so it catches up after downtime and several servers share it.
  */
-export async function recomputeTiers({ db, clock, time }: Context): Promise<void> {
-  const today = time.businessDay(clock.now());
-  while ((await progressOn(db.read, today)) !== DONE) {
-    await db.write((tx) => recomputeNextMembers(tx, today));
+export async function recomputeTiers(ctx: Context): Promise<void> {
+  while (await areTiersDue(ctx)) {
+    await ctx.db.write((tx) => recomputeNextMembers(tx, ctx.time.businessDay(ctx.clock.now())));
     await nextTurn();
   }
 }
