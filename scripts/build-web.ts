@@ -1,21 +1,21 @@
 // Exports the web app to mobile/dist/web, unless nothing that it is made from has changed.
-import { execFileSync } from 'node:child_process';
 import { createHash } from 'node:crypto';
 import { existsSync, readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
-import { createRequire } from 'node:module';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { parseArgs } from 'node:util';
 import { buildWebVendor } from '../mobile/web-vendor/build';
+import { compressWeb } from './compress-web';
+import { exportApp } from './export-app';
 
 const root = fileURLToPath(new URL('..', import.meta.url));
 const mobile = path.join(root, 'mobile');
 const output = path.join(mobile, 'dist/web');
 const stamp = path.join(mobile, 'dist/web.hash');
 
-const INPUTS = ['mobile', 'domain/src', 'package-lock.json', 'scripts/build-web.ts'];
+const INPUTS = ['mobile', 'domain/src', 'package-lock.json', 'scripts'];
 const NOT_INPUTS =
-  /^mobile\/(\.|(node_modules|dist|test|ios|android|public\/vendor)$|expo-env|.*\.tsbuildinfo$)/;
+  /^mobile\/(\.(?!env$)|(node_modules|dist|test|ios|android|public\/vendor)$|expo-env|.*\.tsbuildinfo$)/;
 const SETTINGS = /^(EXPO_PUBLIC_|API_URL$|VENUE_NAME$|SENTRY_DSN$)/;
 
 function filesUnder(entry: string): string[] {
@@ -44,11 +44,7 @@ const isFresh =
 if (force || !isFresh) {
   console.log('Building the web app…');
   await buildWebVendor();
-  const expo = createRequire(path.join(mobile, 'package.json')).resolve('expo/bin/cli');
-  execFileSync(process.execPath, [expo, 'export', '--platform', 'web', '--output-dir', output], {
-    cwd: mobile,
-    stdio: 'inherit',
-    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
-  });
+  exportApp('web', output);
+  await compressWeb(output);
   writeFileSync(stamp, hash);
 }
