@@ -11,6 +11,11 @@ test('the native date picker chooses the day of a booking', async () => {
 
   await press(/^Date/);
   const picker = screen.UNSAFE_getByType('DateTimePicker' as never);
+  // Android's open dialog is reset whenever its handler changes.
+  const { onChange } = picker.props;
+  await setOnline(false);
+  await setOnline(true);
+  expect(picker.props.onChange).toBe(onChange);
   await act(async () => fireEvent(picker, 'change', { type: 'set' }, new Date(2027, 2, 14, 12)));
   await screen.findByText('Sun, Mar 14');
   await press('Bay 3 at 6:00 pm, open');

@@ -14,11 +14,11 @@ interface DayPickerProps {
 
 export function DayPicker({ value, onChange, min, max }: DayPickerProps) {
   // A browser reports every keystroke, such as the year 0002 on the way to 2027.
-  const [unfinished, setUnfinished] = useState<string>();
+  const [unfinished, setUnfinished] = useState<{ text: string; over: Day }>();
 
   function choose(day: string) {
     const isDay = daySchema.safeParse(day).success;
-    setUnfinished(isDay ? undefined : day);
+    setUnfinished(isDay ? undefined : { text: day, over: value });
     if (isDay) onChange(day);
   }
 
@@ -35,7 +35,7 @@ export function DayPicker({ value, onChange, min, max }: DayPickerProps) {
         <DateTimeInput
           mode="date"
           label="Date"
-          value={unfinished ?? value}
+          value={unfinished?.over === value ? unfinished.text : value}
           min={min}
           max={max}
           onChange={choose}

@@ -1,7 +1,7 @@
 import { formatDayWithYear, formatTime } from '@loyalty/domain/calendar';
 import DateTimePicker, { type DateTimePickerEvent } from '@react-native-community/datetimepicker';
 import { lightFormat } from 'date-fns/lightFormat';
-import { useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { Platform, View } from 'react-native';
 import { COLORS } from '@/constants/theme';
 import { useVenueClock } from '@/hooks/useClock';
@@ -43,10 +43,18 @@ export function DateTimeInput({
   // Android shows a dialog with its own buttons; iOS shows wheels in the page.
   const isDialog = Platform.OS === 'android';
 
-  function pick({ type }: DateTimePickerEvent, picked?: Date) {
-    if (isDialog) setIsOpen(false);
-    if (type === 'set' && picked) onChange(lightFormat(picked, pattern));
-  }
+  const latestOnChange = useRef(onChange);
+  useEffect(() => {
+    latestOnChange.current = onChange;
+  });
+  // Given a new handler, Android's open dialog goes back to `value` and loses what was tapped.
+  const pick = useCallback(
+    ({ type }: DateTimePickerEvent, picked?: Date) => {
+      if (isDialog) setIsOpen(false);
+      if (type === 'set' && picked) latestOnChange.current(lightFormat(picked, pattern));
+    },
+    [isDialog, pattern],
+  );
 
   return (
     <View>
