@@ -165,11 +165,18 @@ test('a manager finds a check, moves it, and adjusts a balance once', async ({ v
 
   await button(page, /Sample Neighbour/).click();
   await button(page, 'Move to another member').click();
+  await confirm(page, 'Move check');
+  await expect(text(page, 'Find the member, and tap their name.')).toBeVisible();
   await field(page, 'Find a member').fill('wolfe');
   await expect(text(page, LONG_NAME)).toBeVisible();
   await look(page, 'pick-owner');
   await button(page, /Maximiliana/).click();
   await field(page, 'Reason').fill('Picked up the wrong receipt');
+  await look(page, 'move');
+  await button(page, 'Choose someone else').click();
+  await field(page, 'Find a member').fill('wolfe');
+  await button(page, /Maximiliana/).click();
+  await expect(field(page, 'Reason')).toHaveValue('Picked up the wrong receipt');
   await confirm(page, 'Move check');
   await expect(text(page, 'Check moved away')).toBeVisible();
 

@@ -26,7 +26,7 @@ const MAX_NOTE = 300;
 const GIVE_A_REASON = 'Give a reason. It is kept with your name.';
 const POINTS_RANGE = `Enter a whole number from 1 to ${formatCount(MAX_ADJUSTMENT)}.`;
 
-export const reasonSchema = z.object({ note: text(MAX_NOTE, GIVE_A_REASON) });
+const reasonSchema = z.object({ note: text(MAX_NOTE, GIVE_A_REASON) });
 
 export const decisionSchema = z
   .object({

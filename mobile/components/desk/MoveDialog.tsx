@@ -1,9 +1,10 @@
-import { reasonSchema, type DeskClaim, type DeskMember } from '@loyalty/domain/api/desk';
+import { moveSchema, type DeskClaim, type DeskMember } from '@loyalty/domain/api/desk';
 import { useState } from 'react';
+import { useController } from 'react-hook-form';
+import { FieldError, FieldFrame } from '@/components/shared/fields/FieldFrame';
 import { FormDialog } from '@/components/shared/FormDialog';
 import { QueryState } from '@/components/shared/QueryState';
 import { Button } from '@/components/ui/button';
-import { Modal } from '@/components/ui/modal';
 import { Text } from '@/components/ui/text';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { useDeskMembersInfiniteQuery, useMoveCheckMutation } from '@/services/desk';
@@ -18,24 +19,21 @@ export interface Moving {
   to?: DeskMember;
 }
 
-type Closable = { onClose: () => void };
+interface OwnerPickerProps {
+  holderId: string;
+  error?: string;
+  onPick: (owner: DeskMember) => void;
+}
 
-function OwnerPicker({
-  from,
-  onPick,
-  onClose,
-}: Moving & Closable & { onPick: (owner: DeskMember) => void }) {
+function OwnerPicker({ holderId, error, onPick }: OwnerPickerProps) {
   const [search, setSearch] = useState('');
   const found = useDeskMembersInfiniteQuery({ query: { search, limit: 8 } }, { skip: !search });
-  const others = found.currentData?.pages[0]?.items.filter(({ id }) => id !== from.member.id) ?? [];
+  const others = found.currentData?.pages[0]?.items.filter(({ id }) => id !== holderId) ?? [];
   return (
-    <Modal
-      isOpen
-      title="Whose check is it?"
-      onClose={onClose}
-      footer={<Button label="Cancel" variant="outline" className="grow" onPress={onClose} />}
-    >
-      <MemberSearchBox onSearch={setSearch} />
+    <>
+      <FieldFrame label="Whose check is it?" error={error}>
+        <MemberSearchBox onSearch={setSearch} />
+      </FieldFrame>
       {!!search && (
         <QueryState
           query={found}
@@ -49,35 +47,53 @@ function OwnerPicker({
           }
         </QueryState>
       )}
-    </Modal>
+    </>
   );
 }
 
-function MoveForm({ from, to, onClose }: Required<Moving> & Closable) {
+/** Both steps share one dialog: iOS may refuse to present a second while the first is closing. */
+export function MoveDialog({ from, to, onClose }: Moving & { onClose: () => void }) {
   const [move] = useMoveCheckMutation();
-  const form = useSchemaForm(reasonSchema, { note: '' });
+  const [owner, setOwner] = useState(to);
+  const form = useSchemaForm(moveSchema, { toMemberId: to?.id ?? '', note: '' });
+  const { field, fieldState } = useController({ control: form.control, name: 'toMemberId' });
   const loss = from.points > 0 ? ` ${lossText(from.member, from.points)}` : '';
+
+  function pick(member?: DeskMember) {
+    setOwner(member);
+    field.onChange(member?.id ?? '');
+  }
+
   return (
     <FormDialog
       title="Move this check?"
       form={form}
       submitLabel="Move check"
-      onSubmit={({ note }) =>
-        move({ params: { id: from.id }, body: { toMemberId: to.id, note } }).unwrap()
-      }
+      onSubmit={(body) => move({ params: { id: from.id }, body }).unwrap()}
       onClose={onClose}
     >
-      <Text>{`${to.name} gets its points and its spend.${loss}`}</Text>
-      <ReasonField control={form.control} />
+      {owner ? (
+        <>
+          <Text>{`${owner.name} gets its points and its spend.${loss}`}</Text>
+          {fieldState.error && <FieldError message={fieldState.error.message} />}
+          {!to && (
+            <Button
+              label="Choose someone else"
+              variant="link"
+              size="sm"
+              className="-my-3 self-start"
+              onPress={pick}
+            />
+          )}
+          <ReasonField control={form.control} />
+        </>
+      ) : (
+        <OwnerPicker
+          holderId={from.member.id}
+          error={fieldState.error && 'Find the member, and tap their name.'}
+          onPick={pick}
+        />
+      )}
     </FormDialog>
-  );
-}
-
-export function MoveDialog({ from, to, onClose }: Moving & Closable) {
-  const [owner, setOwner] = useState(to);
-  return owner ? (
-    <MoveForm from={from} to={owner} onClose={onClose} />
-  ) : (
-    <OwnerPicker from={from} onPick={setOwner} onClose={onClose} />
   );
 }
