@@ -1,7 +1,7 @@
 import { EXPORT_TOO_LARGE, MAX_EXPORT_BYTES, type DateOrder } from '@loyalty/domain/api/register';
 import { useEffect, useState } from 'react';
 import { POINTS_TAGS } from '@/services/api';
-import { pickExport, uploadExport, type ExportFile } from '@/services/export-file';
+import { discardExport, pickExport, uploadExport, type ExportFile } from '@/services/export-file';
 import { failureOf } from '@/services/failure';
 import { registerApi, useLatestImportQuery } from '@/services/register';
 import { useAppDispatch } from './useStore';
@@ -26,6 +26,10 @@ export function useExportImport() {
   useEffect(() => {
     if (endedId) dispatch(registerApi.util.invalidateTags(['Register', ...POINTS_TAGS]));
   }, [dispatch, endedId]);
+
+  // A refused file is kept only while it can be sent again.
+  const held = attempt?.file;
+  useEffect(() => held && (() => void discardExport(held)), [held]);
 
   async function send(file: ExportFile, dateOrder?: DateOrder) {
     const refuse = (refusal: Attempt['refusal']) => setAttempt({ file, sentShare: 0, refusal });

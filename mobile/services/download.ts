@@ -2,6 +2,7 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import type { AppDispatch } from '@/store';
 import { onSignOut } from '@/store/sign-out';
+import { reportCrash } from './crash-reports';
 import type { Download } from './download.types';
 import { UNREACHABLE } from './failure';
 import { authorisedRequest } from './http';
@@ -21,5 +22,6 @@ export async function downloadFile(dispatch: AppDispatch, { path, fileName, medi
   await File.downloadFileAsync(url, file, { headers, idempotent: true }).catch(() => {
     throw UNREACHABLE;
   });
-  await shareAsync(file.uri, { mimeType: mediaType });
+  // Not awaited: on iOS it never settles if an app is chosen and then cancelled.
+  shareAsync(file.uri, { mimeType: mediaType }).catch(reportCrash);
 }

@@ -16,6 +16,9 @@ export async function pickExport(): Promise<ExportFile | undefined> {
   return (await getDocumentAsync({ base64: false })).assets?.[0];
 }
 
+/** An export names guests, so the picker's copy does not stay on the device. */
+export const discardExport = (file: ExportFile) => discardWorkingCopy(file.uri);
+
 interface Upload {
   file: ExportFile;
   dateOrder?: DateOrder;
@@ -35,7 +38,5 @@ export const uploadExport =
         onUploadProgress: ({ progress = 0 }) => onProgress(progress),
       }),
     );
-    // An export names guests, so the picker's copy does not stay on the device.
-    await discardWorkingCopy(file.uri);
     await dispatch(registerApi.util.upsertQueryData('latestImport', undefined, { latest }));
   };

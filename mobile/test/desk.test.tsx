@@ -35,11 +35,14 @@ test('a claim that another manager has decided meanwhile is refused and shown af
 test('the ledger goes to the share sheet, and leaves the phone at sign-out', async () => {
   await venue.member({ name: 'Exported Member', balance: 70 });
   await launchApp(await venue.member({ role: 'manager' }), '/manage/overview');
+  // As on iOS, when an app is chosen in the sheet and then cancelled.
+  jest.mocked(shareAsync).mockReturnValueOnce(new Promise(() => {}));
   await press('Export');
 
   const uri = 'file:///cache/downloads/ledger-2027-03-03.csv';
   await waitFor(() => expect(shareAsync).toHaveBeenCalledWith(uri, { mimeType: 'text/csv' }));
   expect(String(files.get(uri)?.bytes)).toContain(',Exported Member,adjustment,70,');
+  await screen.findByRole('button', { name: 'Export', disabled: false });
   await runSignOutCleanUps();
   expect(files.has(uri)).toBe(false);
 });
