@@ -61,6 +61,20 @@ if (Platform.OS === 'ios') {
     expect([...wallet.values()].map(String)).toEqual([expect.stringContaining('"value":"410"')]);
   });
 
+  test('a member who cancels a replacement is told that the old card is gone', async () => {
+    await launchApp(await venue.member(), '/account');
+    await press('Add to wallet');
+    await screen.findByText('Your card is in Wallet.');
+
+    jest
+      .mocked(NativeWallet.addPassFromUrl)
+      .mockRejectedValueOnce(failure('PASS_ALREADY_EXISTS'))
+      .mockRejectedValueOnce(failure('USER_CANCELLED'));
+    await press('Add to wallet');
+    await screen.findByText(/^Your outdated card has left Wallet/);
+    expect(wallet.size).toBe(0);
+  });
+
   test('a refused card is explained, and a cancelled one is not an error', async () => {
     jest
       .mocked(NativeWallet.addPassFromUrl)
