@@ -63,3 +63,19 @@ test('a screen that throws gives way to an error screen that leads Home', async 
   await button(page, 'Back to Home').click();
   await expect(page.getByTestId('balance')).toHaveText('640');
 });
+
+test('a link that leads nowhere, or beyond the role, offers a way Home', async ({
+  venue,
+  open,
+}) => {
+  const member = await venue.member({ balance: 640 });
+  const page = await open(member, '/manage');
+  await expect(heading(page, 'Not allowed')).toBeVisible();
+  await expectAccessible(page);
+
+  await open(member, '/nowhere');
+  await expect(heading(page, 'Page not found')).toBeVisible();
+  await expectAccessible(page);
+  await button(page, 'Go to Home').click();
+  await expect(page.getByTestId('balance')).toHaveText('640');
+});

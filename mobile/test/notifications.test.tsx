@@ -84,6 +84,21 @@ test("an event's notifications follow the tier, the RSVP and its deletion", asyn
   await expectScheduled();
 });
 
+test('a tap that starts the app opens its screen, with Home behind it', async () => {
+  const event = await addEvent(await venue.member({ role: 'manager' }), { title: 'Late set' });
+  const member = await venue.member();
+  await launchApp(member);
+  screen.unmount();
+
+  const notification = { data: { path: `/event/${event.id}` } };
+  const tap = { type: EventType.PRESS, detail: { notification } };
+  DeviceEventEmitter.emit('app.notifee.notification-event', tap);
+  await launchApp(member);
+  await screen.findByRole('heading', { name: 'Late set' });
+  await press('Back');
+  await screen.findByRole('button', { name: 'Scan receipt' });
+});
+
 test('a pending receipt is announced once when settled, unless its toggle is off', async () => {
   const member = await venue.member();
   const checks = [await venue.ringUp({ status: 'open' }), await venue.ringUp({ status: 'open' })];
