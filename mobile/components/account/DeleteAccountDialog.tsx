@@ -1,6 +1,6 @@
 import { deletionSchema } from '@loyalty/domain/api/account';
 import type { Member } from '@loyalty/domain/api/member';
-import { formatCount } from '@loyalty/domain/money';
+import { countOf } from '@loyalty/domain/plural';
 import { PasswordField } from '@/components/shared/fields';
 import { FormDialog } from '@/components/shared/FormDialog';
 import { Text } from '@/components/ui/text';
@@ -13,7 +13,7 @@ export function DeleteAccountDialog({ member, onClose }: { member: Member; onClo
   const dispatch = useAppDispatch();
   const [deleteAccount] = useDeleteAccountMutation();
   const form = useSchemaForm(deletionSchema, member.hasPassword ? { currentPassword: '' } : {});
-  const loss = member.balance > 0 ? ` You lose your ${formatCount(member.balance)} points.` : '';
+  const loss = member.balance > 0 ? ` You lose your ${countOf(member.balance, 'point')}.` : '';
 
   return (
     <FormDialog

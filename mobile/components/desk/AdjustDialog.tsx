@@ -1,5 +1,6 @@
 import { adjustmentSchema } from '@loyalty/domain/api/desk';
 import type { Member } from '@loyalty/domain/api/member';
+import { countOf } from '@loyalty/domain/plural';
 import { ChoiceField, NumberField } from '@/components/shared/fields';
 import { FormDialog } from '@/components/shared/FormDialog';
 import { Text } from '@/components/ui/text';
@@ -7,7 +8,6 @@ import { useIdempotencyKey } from '@/hooks/useIdempotencyKey';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { useAdjustBalanceMutation } from '@/services/desk';
 import { ReasonField } from './ReasonField';
-import { countOf } from './wording';
 
 const DIRECTIONS = [
   { value: 'add', label: 'Add' },

@@ -1,9 +1,10 @@
 import type { ClaimCase } from '@loyalty/domain/api/desk';
 import { formatDayAndTime } from '@loyalty/domain/calendar';
 import { formatCents } from '@loyalty/domain/money';
+import { countOf } from '@loyalty/domain/plural';
 import { statusLookOf } from '@/components/claim/claim-status';
 import { Notice } from '@/components/shared/Notice';
-import { countOf, missesText } from './wording';
+import { missesText } from './wording';
 
 function whyReviewed({ claim, check, recentMisses }: ClaimCase) {
   if (!check || !claim.review) return undefined;

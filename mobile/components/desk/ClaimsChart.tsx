@@ -1,6 +1,7 @@
 import type { Overview } from '@loyalty/domain/api/desk';
 import { formatDay } from '@loyalty/domain/calendar';
 import { formatCount } from '@loyalty/domain/money';
+import { countOf } from '@loyalty/domain/plural';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { EmptyLine } from '@/components/shared/QueryState';
@@ -8,7 +9,6 @@ import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
 import { Fact } from './Fact';
-import { countOf } from './wording';
 
 type Days = Overview['days'];
 

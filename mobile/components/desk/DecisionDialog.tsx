@@ -1,11 +1,12 @@
 import { decisionSchema, type DeskClaim, type DeskMember } from '@loyalty/domain/api/desk';
 import { needsReason, type Decision, type Offer } from '@loyalty/domain/decisions';
+import { countOf } from '@loyalty/domain/plural';
 import { FormDialog } from '@/components/shared/FormDialog';
 import { Text } from '@/components/ui/text';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { useDecideClaimMutation } from '@/services/desk';
 import { ReasonField } from './ReasonField';
-import { countOf, lossText } from './wording';
+import { lossText } from './wording';
 
 interface Wording {
   label: string;

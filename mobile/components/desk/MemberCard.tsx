@@ -2,6 +2,7 @@ import type { deskRoutes } from '@loyalty/domain/api/desk';
 import type { RouteOutput } from '@loyalty/domain/api/route';
 import { formatDayWithYear } from '@loyalty/domain/calendar';
 import { formatCents } from '@loyalty/domain/money';
+import { countOf } from '@loyalty/domain/plural';
 import { SPEND_WINDOW_DAYS } from '@loyalty/domain/tiers';
 import { GUESSING } from '@loyalty/domain/verdict';
 import { useState } from 'react';
@@ -14,7 +15,6 @@ import { useMeQuery } from '@/services/member';
 import { AdjustDialog } from './AdjustDialog';
 import { Fact } from './Fact';
 import { StaffMark } from './MemberRow';
-import { countOf } from './wording';
 
 export function MemberCard({ member }: { member: RouteOutput<typeof deskRoutes.member> }) {
   const [isAdjusting, setIsAdjusting] = useState(false);

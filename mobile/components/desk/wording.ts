@@ -1,12 +1,10 @@
 import type { DeskCheck, DeskMember } from '@loyalty/domain/api/desk';
 import type { Review } from '@loyalty/domain/decisions';
 import { formatCount } from '@loyalty/domain/money';
+import { countOf } from '@loyalty/domain/plural';
 import { GUESSING } from '@loyalty/domain/verdict';
 import type { Tone } from '@/components/ui/card';
 import type { IconName } from '@/components/ui/icon';
-
-export const countOf = (count: number, thing: string, things = `${thing}s`) =>
-  `${formatCount(count)} ${count === 1 ? thing : things}`;
 
 export const missesText = (misses: number) =>
   `${countOf(misses, 'wrong total')} in ${GUESSING.windowDays} days`;
@@ -29,5 +27,5 @@ export function checkStateOf(check: DeskCheck): { label: string; tone: Tone } {
 export function lossText({ name, balance }: DeskMember, points: number): string {
   const due = countOf(points, 'point');
   if (balance >= points) return `${name} loses ${due}.`;
-  return `${name} has only ${formatCount(balance)} of the ${due} left, so the balance stops at zero.`;
+  return `${name} has only ${formatCount(balance)} of the ${due} left, so any open reward codes are cancelled first, and the balance stops at zero.`;
 }

@@ -7,6 +7,9 @@ import { StatusPill } from '@/components/shared/StatusPill';
 import { Text } from '@/components/ui/text';
 import { EVENT_ICONS, rsvpStateOf } from './event-wording';
 
+/** A wrapped line must not leave "am" by itself. */
+const keepTimeWhole = (text: string) => text.replace(/ (\S+) ([ap]m)$/, '\u00A0$1\u00A0$2');
+
 export function EventRow({ event, now }: { event: VenueEvent; now: number }) {
   const state = rsvpStateOf(event, now);
   return (
@@ -20,7 +23,7 @@ export function EventRow({ event, now }: { event: VenueEvent; now: number }) {
       {state === 'full' && <StatusPill label="Full" className="mt-1" />}
       {state === 'not_open' && (
         <Text size="sm" tone="warning">
-          {opensForYou(event.rsvpOpensAtLocal)}
+          {keepTimeWhole(opensForYou(event.rsvpOpensAtLocal))}
         </Text>
       )}
     </CardRow>

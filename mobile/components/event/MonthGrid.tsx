@@ -1,4 +1,5 @@
 import { formatDay, type Day } from '@loyalty/domain/calendar';
+import { countOf } from '@loyalty/domain/plural';
 import { createContext, useContext } from 'react';
 import { Pressable, View } from 'react-native';
 // The package's index would also bring its agenda, timeline and their dependencies.
@@ -26,7 +27,7 @@ function DayCell({ date }: { date?: { dateString: Day; day: number } }) {
   const isPast = day < grid.today && count === 0;
   const face = isSelected ? 'bg-primary-600' : isToday ? 'bg-primary-100' : '';
   const dot = count === 0 ? '' : isSelected ? 'bg-background-0' : 'bg-primary-600';
-  const events = `${count || 'no'} ${count === 1 ? 'event' : 'events'}`;
+  const events = count ? countOf(count, 'event') : 'no events';
 
   return (
     <Pressable

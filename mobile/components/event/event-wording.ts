@@ -1,7 +1,7 @@
 import type { VenueEvent } from '@loyalty/domain/api/event';
 import { formatDay, formatDayAndTime, formatTime } from '@loyalty/domain/calendar';
 import { eventDays, placesLeft, rsvpState, type EventType } from '@loyalty/domain/events';
-import { formatCount } from '@loyalty/domain/money';
+import { countOf } from '@loyalty/domain/plural';
 import type { IconName } from '@/components/ui/icon';
 
 export const EVENT_ICONS: Record<EventType, IconName> = {
@@ -21,7 +21,7 @@ export function formatSpan(event: VenueEvent): string {
 export function formatPlaces(event: VenueEvent): string {
   const left = placesLeft(event);
   if (left === null) return 'No limit on places';
-  return left === 0 ? 'Full' : `${formatCount(left)} ${left === 1 ? 'place' : 'places'} left`;
+  return left === 0 ? 'Full' : `${countOf(left, 'place')} left`;
 }
 
 export const rsvpStateOf = (event: VenueEvent, now: number) =>

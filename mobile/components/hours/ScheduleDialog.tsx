@@ -1,5 +1,6 @@
 import type { StaffBooking } from '@loyalty/domain/api/booking';
 import type { ScheduleChange } from '@loyalty/domain/api/hours';
+import { countOf } from '@loyalty/domain/plural';
 import { useState, type ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { View } from 'react-native';
@@ -52,7 +53,7 @@ export function ScheduleDialog<Input extends FieldValues, Change extends Schedul
   return (
     <FormDialog
       {...dialog}
-      title={count ? `This cancels ${count} ${count === 1 ? 'booking' : 'bookings'}` : dialog.title}
+      title={count ? `This cancels ${countOf(count, 'booking')}` : dialog.title}
       submitLabel={count ? 'Save anyway' : 'Save'}
       destructive={count > 0}
       onSubmit={submit}

@@ -1,11 +1,11 @@
 import { OVERVIEW_DAYS, type Overview } from '@loyalty/domain/api/desk';
 import { formatCents } from '@loyalty/domain/money';
+import { countOf } from '@loyalty/domain/plural';
 import { router } from 'expo-router';
 import { ClaimsChart } from '@/components/desk/ClaimsChart';
 import { LedgerExport } from '@/components/desk/LedgerExport';
 import { MemberRow } from '@/components/desk/MemberRow';
 import { VenueTotals } from '@/components/desk/VenueTotals';
-import { countOf } from '@/components/desk/wording';
 import { CardRow } from '@/components/layout/CardRow';
 import { Screen } from '@/components/layout/Screen';
 import { SectionTitle } from '@/components/layout/SectionTitle';
