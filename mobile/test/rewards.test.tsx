@@ -42,6 +42,32 @@ test('the staff camera passes over other QR codes, and a scanned code can be mar
   expect((await member.get(`/redemptions/${code.id}`)).body.status).toBe('used');
 });
 
+test('the QR just dealt with is passed over while it is still in view, and the next is read', async () => {
+  const member = await venue.member({ balance: 1000 });
+  const [first, second] = [await redeem(member, BUCKET), await redeem(member, BUCKET)];
+  await launchApp(await venue.member({ role: 'staff' }), '/staff/verify');
+  await scan(first.body.code);
+  await press('Mark used');
+  await press('Next code');
+
+  await scan(first.body.code);
+  expect(screen.getByLabelText('Code')).toHaveDisplayValue('');
+  await scan(second.body.code);
+  await screen.findByText(second.body.code);
+});
+
+test('a code scanned with no signal can be tried again', async () => {
+  const { body: code } = await redeem(await venue.member({ balance: 500 }), BUCKET);
+  await launchApp(await venue.member({ role: 'staff' }), '/staff/verify');
+  await setOnline(false);
+  await scan(code.code);
+  await screen.findByText(/^You are offline/);
+
+  await setOnline(true);
+  await press('Try again');
+  await screen.findByRole('button', { name: 'Mark used' });
+});
+
 test('without the camera staff type the code, and cannot use their own', async () => {
   const staff = await venue.member({ role: 'staff', balance: 500 });
   const { body: code } = await redeem(staff, BUCKET);

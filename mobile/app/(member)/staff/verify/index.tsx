@@ -1,21 +1,30 @@
 import { codeEntrySchema, type Verification } from '@loyalty/domain/api/redemption';
 import { CODE_LENGTH } from '@loyalty/domain/ladder';
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { Screen } from '@/components/layout/Screen';
 import { CodeScanner } from '@/components/redemption/CodeScanner';
 import { VerifiedCode } from '@/components/redemption/VerifiedCode';
 import { FormError, TextField } from '@/components/shared/fields';
 import { FailureNotice } from '@/components/shared/Notice';
 import { Button } from '@/components/ui/button';
+import { Spinner } from '@/components/ui/spinner';
 import { submitWith, useSchemaForm } from '@/hooks/useSchemaForm';
-import { failureOf } from '@/services/failure';
+import { failureOf, isRetryable } from '@/services/failure';
 import { haptics } from '@/services/haptics';
 import { useMarkCodeUsedMutation, useVerifyCodeMutation } from '@/services/redemption';
 
 const TITLE = 'Verify code';
+/** Long enough for the member to put their phone away. */
+const PASS_OVER_LAST_MS = 4000;
 
-function CodeEntry({ onFound }: { onFound: (code: Verification) => void }) {
-  const [verify] = useVerifyCodeMutation();
+interface CodeEntryProps {
+  /** The code just dealt with, which may still be in front of the camera. */
+  lastCode?: string;
+  onFound: (code: Verification) => void;
+}
+
+function CodeEntry({ lastCode, onFound }: CodeEntryProps) {
+  const [verify, { error, reset }] = useVerifyCodeMutation();
   const form = useSchemaForm(codeEntrySchema, { code: '' });
   const submit = submitWith(form, async (body) => {
     const found = await verify({ body }).unwrap();
@@ -24,17 +33,36 @@ function CodeEntry({ onFound }: { onFound: (code: Verification) => void }) {
     onFound(found);
   });
 
-  /** Looks a code up as soon as it is whole, and once only, however long the camera sees it. */
+  /** Looks a code up as soon as it is whole. */
   function enter(code: string) {
-    if (code === form.getValues('code')) return;
+    reset();
     form.setValue('code', code);
     form.clearErrors();
     if (code.replace(/\W/g, '').length === CODE_LENGTH) void submit();
   }
 
+  const inView = useRef(lastCode);
+  useEffect(() => {
+    const timer = setTimeout(() => {
+      if (inView.current === lastCode) inView.current = undefined;
+    }, PASS_OVER_LAST_MS);
+    return () => clearTimeout(timer);
+  }, [lastCode]);
+
+  /** Once only, however long the camera sees it. */
+  function scan(code: string) {
+    if (code === inView.current) return;
+    inView.current = code;
+    enter(code);
+  }
+
+  // No button waits at the bottom: a tap meant for it would land on "Mark used".
   const footer = (
     <>
       <FormError control={form.control} />
+      {!!error && isRetryable(failureOf(error)) && (
+        <Button label="Try again" variant="outline" needsNetwork onPress={submit} />
+      )}
       <TextField
         control={form.control}
         name="code"
@@ -44,20 +72,15 @@ function CodeEntry({ onFound }: { onFound: (code: Verification) => void }) {
         autoComplete="off"
         autoCorrect={false}
         returnKeyType="search"
+        trailing={form.formState.isSubmitting && <Spinner />}
         onChangeText={enter}
         onSubmitEditing={submit}
-      />
-      <Button
-        label="Check code"
-        needsNetwork
-        isLoading={form.formState.isSubmitting}
-        onPress={submit}
       />
     </>
   );
   return (
     <Screen title={TITLE} footer={footer}>
-      <CodeScanner onCode={enter} />
+      <CodeScanner onCode={scan} />
     </Screen>
   );
 }
@@ -101,6 +124,12 @@ function CodeResult({ found, onNext }: { found: Verification; onNext: () => void
 
 export default function VerifyScreen() {
   const [found, setFound] = useState<Verification>();
-  if (!found) return <CodeEntry onFound={setFound} />;
-  return <CodeResult found={found} onNext={() => setFound(undefined)} />;
+  const [lastCode, setLastCode] = useState<string>();
+  if (!found) return <CodeEntry lastCode={lastCode} onFound={setFound} />;
+
+  function next() {
+    setLastCode(found?.code);
+    setFound(undefined);
+  }
+  return <CodeResult found={found} onNext={next} />;
 }
