@@ -9,6 +9,8 @@ interface WatchedStore {
   getState: () => { connection: { isOnline: boolean } };
 }
 
+const RECHECK_OFFLINE_MS = 3000;
+
 /** Tells the store of the network and the foreground, so that it refetches. Returns the stop. */
 export function watchDevice({ dispatch, getState }: WatchedStore): () => void {
   const { onFocus, onFocusLost, onOnline, onOffline } = api.internalActions;
@@ -24,6 +26,10 @@ export function watchDevice({ dispatch, getState }: WatchedStore): () => void {
 
   void readNetwork();
   const network = addNetworkStateListener(reportNetwork);
+  // A phone can miss the news of a reconnection, and no request goes out offline to find out.
+  const recheck = setInterval(() => {
+    if (!getState().connection.isOnline) void readNetwork();
+  }, RECHECK_OFFLINE_MS);
   const foreground = AppState.addEventListener('change', (state) => {
     // A suspended app hears of no network change.
     if (state === 'active') void readNetwork().then(() => dispatch(onFocus()));
@@ -31,6 +37,7 @@ export function watchDevice({ dispatch, getState }: WatchedStore): () => void {
   });
 
   return () => {
+    clearInterval(recheck);
     network.remove();
     foreground.remove();
   };

@@ -32,6 +32,15 @@ test('after a restart while offline, Home and History show what was saved', asyn
   expect(screen.queryByText(/^Offline/)).toBeNull();
 });
 
+test('a reconnection that the phone does not announce is still noticed', async () => {
+  await launchApp(await venue.member());
+  await setOnline(false);
+  await screen.findByText(/^Offline/);
+
+  device.isOnline = true;
+  await screen.findByRole('button', { name: 'Scan receipt', disabled: false });
+});
+
 test('the token stays in the keychain, and signing out offline still clears the phone', async () => {
   const member = await venue.member({ balance: 50 });
   await launchApp(member);
