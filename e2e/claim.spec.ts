@@ -83,6 +83,8 @@ test('open claims show on Home until they are corrected or dismissed', async ({ 
   await screenshot(page, 'home-open-claims');
 
   await button(page, /Check #21.*Pending/).click();
+  await expect(heading(page, 'Pending')).toBeVisible();
+  await expectAccessible(page);
   await button(page, 'Correct it').click();
   await field(page, 'Check number').fill('12');
   await page.getByRole('radio', { name: 'Earlier' }).click();
@@ -96,6 +98,7 @@ test('open claims show on Home until they are corrected or dismissed', async ({ 
   await button(page, 'All receipts').click();
   await expect(button(page, /Check #12.*\+260/)).toBeVisible();
   await screenshot(page, 'claims');
+  await expectAccessible(page);
   await button(page, /Check #11/).click();
   await button(page, 'Dismiss').click();
   await expect(heading(page, 'Your receipts')).toBeVisible();
@@ -129,6 +132,17 @@ test('without a camera, the screen says why it wants one, and the form guards wh
   await button(page, 'Back').click();
   await button(page, 'Leave').click();
   await expect(button(page, 'Scan receipt')).toBeVisible();
+});
+
+test('on a short screen, Submit brings a missing date into view', async ({ venue, open }) => {
+  const page = await open(await venue.member(), '/scan');
+  // About what a keyboard leaves.
+  await page.setViewportSize({ width: 375, height: 300 });
+  await button(page, 'Type it in').click();
+  await field(page, 'Check number').fill('42');
+  await field(page, 'Total').fill('40');
+  await button(page, 'Submit').click();
+  await expect(text(page, 'Choose the day of your visit.')).toBeInViewport();
 });
 
 test('submitting again after a lost answer credits once', async ({ venue, open }) => {

@@ -51,6 +51,7 @@ test('acceptance 2: a Silver member scans a printed $40.00 check in three taps, 
   await button(page, 'Scan receipt').tap();
   await expect(button(page, 'Take photo')).toBeEnabled();
   await screenshot(page, 'scan-camera');
+  await expectAccessible(page);
   await button(page, 'Take photo').tap();
   await expect(field(page, 'Check number')).toHaveValue('4817', READING);
   await expect(field(page, 'Total')).toHaveValue('40.00');
@@ -158,6 +159,7 @@ test('a scan outlasts a dropped connection and a reload, and waits for the membe
 
   await button(page, 'Review and submit Check #512').click();
   await expect(button(page, 'Show the whole photo')).toBeVisible();
+  await expectAccessible(page);
   await button(page, 'Submit').click();
   await expect(heading(page, 'Credited')).toBeVisible();
   await expect

@@ -2,7 +2,7 @@ import type { CheckedClaimForm, ClaimFormValues } from '@loyalty/domain/claim-fo
 import { useEffect, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import type { Photo } from '@/constants/photo';
-import { submitDraft } from '@/services/draft';
+import { discardDraft, submitDraft } from '@/services/draft';
 import { keepPhoto } from '@/services/photo-storage';
 import { draftSaved, selectDraft } from '@/store/drafts';
 import { useIsOnline } from './useIsOnline';
@@ -46,5 +46,5 @@ export function useDraftKeeping({ draftId, form, photo }: DraftKeeping) {
     setClaimId(claim.id);
   }
 
-  return { isKept, claimId, submit };
+  return { isKept, claimId, submit, discard: () => dispatch(discardDraft(draftId)) };
 }

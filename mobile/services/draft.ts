@@ -20,20 +20,25 @@ export const discardDraft = (draftId: string) => (dispatch: AppDispatch) => {
 };
 
 /** The points never depend on the photo, so after a few tries it is given up without a word. */
-const uploadPhoto = (claimId: string, photo: ArrayBuffer) => async (dispatch: AppDispatch) => {
-  const request = {
-    ...requestFor(photoRoutes.upload, { params: { id: claimId } }),
-    headers: { 'Content-Type': PHOTO_TYPE },
-    data: photo,
-    timeout: UPLOAD_TIMEOUT_MS,
+const uploadPhoto =
+  (claimId: string, photo: ArrayBuffer) =>
+  async (dispatch: AppDispatch, getState: () => RootState) => {
+    const { generation } = getState().session;
+    const request = {
+      ...requestFor(photoRoutes.upload, { params: { id: claimId } }),
+      headers: { 'Content-Type': PHOTO_TYPE },
+      data: photo,
+      timeout: UPLOAD_TIMEOUT_MS,
+    };
+    for (const pause of UPLOAD_PAUSES_MS) {
+      await new Promise((resume) => setTimeout(resume, pause));
+      // By now the phone may be another member's.
+      if (getState().session.generation !== generation) return;
+      const failure = await dispatch(callServer(request)).then(() => undefined, failureOf);
+      if (!failure) return void dispatch(claimApi.util.invalidateTags(['Claim']));
+      if (!isRetryable(failure)) return;
+    }
   };
-  for (const pause of UPLOAD_PAUSES_MS) {
-    await new Promise((resume) => setTimeout(resume, pause));
-    const failure = await dispatch(callServer(request)).then(() => undefined, failureOf);
-    if (!failure) return void dispatch(claimApi.util.invalidateTags(['Claim']));
-    if (!isRetryable(failure) || failure.code === 'signed_out') return;
-  }
-};
 
 interface Submission {
   id: string;

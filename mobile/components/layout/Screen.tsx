@@ -1,5 +1,5 @@
 import { router, useNavigation } from 'expo-router';
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, type ReactNode, type Ref } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import {
@@ -19,6 +19,7 @@ interface ScreenProps extends Omit<ScreenHeaderProps, 'onBack'> {
   queries?: ScreenQuery[];
   /** False for a `PagedList`, a camera or anything else that fills the page itself. */
   scroll?: boolean;
+  scrollRef?: Ref<ScrollView>;
   /** Pinned under the page, and above the keyboard. */
   footer?: ReactNode;
   children?: ReactNode;
@@ -32,14 +33,15 @@ function ReportQuery({ query }: { query: ScreenQuery }) {
   return null;
 }
 
-function ScrollingPage({ children }: { children: ReactNode }) {
-  return <ScrollView {...usePageScrollProps()}>{children}</ScrollView>;
+function ScrollingPage(props: { ref?: Ref<ScrollView>; children: ReactNode }) {
+  return <ScrollView {...usePageScrollProps()} {...props} />;
 }
 
 export function Screen({
   back,
   queries = [],
   scroll = true,
+  scrollRef,
   footer,
   children,
   ...header
@@ -56,7 +58,12 @@ export function Screen({
   useEffect(() => navigation.addListener('focus', refetchAll));
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+    // The keyboard covers the home bar, so the room left for that goes under it.
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-bottomInset}
+      style={{ flex: 1 }}
+    >
       <View
         className="flex-1 bg-background-50"
         style={{ paddingLeft: insets.left, paddingRight: insets.right }}
@@ -79,7 +86,7 @@ export function Screen({
             }}
           >
             {scroll ? (
-              <ScrollingPage>{children}</ScrollingPage>
+              <ScrollingPage ref={scrollRef}>{children}</ScrollingPage>
             ) : (
               <View className="flex-1">{children}</View>
             )}

@@ -6,11 +6,14 @@ import {
 } from '@loyalty/domain/claim-form';
 import type { Found, Reading } from '@loyalty/domain/reader/types';
 import { Redirect } from 'expo-router';
+import { useEffect, useRef, useState } from 'react';
 import { useWatch } from 'react-hook-form';
+import type { ScrollView } from 'react-native';
 import { ClaimFields } from '@/components/claim/ClaimFields';
 import { goBack, Screen } from '@/components/layout/Screen';
+import { ConfirmDialog } from '@/components/shared/ConfirmDialog';
 import { FormError } from '@/components/shared/fields';
-import { Button, type ButtonProps } from '@/components/ui/button';
+import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
 import { useVenueClock } from '@/hooks/useClock';
@@ -34,11 +37,12 @@ interface ConfirmReceiptProps extends Partial<Scan> {
   draftId: string;
   /** What a saved draft holds. */
   savedValues?: ClaimFormValues;
-  action?: ButtonProps;
+  /** Back to the camera. A saved draft, opened from Home, has none. */
+  onRetake?: () => void;
 }
 
 export function ConfirmReceipt(props: ConfirmReceiptProps) {
-  const { draftId, photo, reading, problem, savedValues, action } = props;
+  const { draftId, photo, reading, problem, savedValues, onRetake } = props;
   const { nowLocal } = useVenueClock();
   const isOnline = useIsOnline();
   const form = useSchemaForm(
@@ -46,16 +50,37 @@ export function ConfirmReceipt(props: ConfirmReceiptProps) {
     savedValues ?? (reading ? formValuesFrom(reading, nowLocal) : EMPTY_CLAIM_FORM),
   );
   const values = useWatch({ control: form.control });
-  const { isDirty, isSubmitting } = form.formState;
+  const { isDirty, isSubmitting, errors, submitCount } = form.formState;
   const draft = useDraftKeeping({ draftId, form, photo });
 
   const submit = submitWith(form, draft.submit);
+
+  // A faulty text field comes into view by taking the focus, which the date's chips cannot.
+  const page = useRef<ScrollView>(null);
+  const isOnlyDateFaulty = !!errors.visitDate && !errors.checkNumber && !errors.enteredTotalCents;
+  useEffect(() => {
+    if (isOnlyDateFaulty) page.current?.scrollToEnd();
+  }, [isOnlyDateFaulty, submitCount]);
+
+  const [isAskingToRetake, setIsAskingToRetake] = useState(false);
+  function retake() {
+    draft.discard();
+    onRetake?.();
+  }
 
   const isWaiting = draft.isKept && !isSubmitting;
   return (
     <Screen
       title={photo ? 'Check your receipt' : 'Enter your receipt'}
-      action={action && { ...action, isDisabled: isSubmitting }}
+      scrollRef={page}
+      action={
+        onRetake && {
+          label: photo ? 'Retake' : 'Scan',
+          variant: 'outline',
+          isDisabled: isSubmitting,
+          onPress: isDirty || draft.isKept ? () => setIsAskingToRetake(true) : retake,
+        }
+      }
       footer={
         <>
           <FormError control={form.control} />
@@ -90,6 +115,17 @@ export function ConfirmReceipt(props: ConfirmReceiptProps) {
         <ClaimFields form={form} reading={reading} focusesEmpty onSubmit={submit} />
       </Card>
       <LeaveGuard isActive={isDirty && !draft.isKept && !isSubmitting && !draft.claimId} />
+      <ConfirmDialog
+        isOpen={isAskingToRetake}
+        title="Start again?"
+        message="This receipt has not been submitted, and its details will be lost."
+        cancelLabel="Keep editing"
+        confirmLabel="Start again"
+        destructive
+        needsNetwork={false}
+        onConfirm={retake}
+        onClose={() => setIsAskingToRetake(false)}
+      />
       {draft.claimId && <Redirect href={`/claim/${draft.claimId}?fresh=1`} />}
     </Screen>
   );

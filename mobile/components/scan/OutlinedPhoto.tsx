@@ -1,13 +1,14 @@
 import type { Point, RecognisedLine } from '@loyalty/domain/reader/types';
 import { useState } from 'react';
-import { Pressable, View } from 'react-native';
+import { Pressable, useWindowDimensions, View } from 'react-native';
 import Svg, { Image, Polygon } from 'react-native-svg';
 import { Icon } from '@/components/ui/icon';
 import type { Photo } from '@/constants/photo';
 import { COLORS } from '@/constants/theme';
 import { useIsKeyboardOpen } from '@/hooks/useIsKeyboardOpen';
 
-const CLOSE_UP_HEIGHT = 300;
+/** Of the window's height, so that the whole form fits under it on a small phone. */
+const CLOSE_UP_SHARE = 0.35;
 /** Leaves the fields in view above a small phone's keyboard. */
 const HEIGHT_WHILE_TYPING = 110;
 
@@ -52,7 +53,8 @@ interface OutlinedPhotoProps {
 /** A close-up of where the values were read. A tap shows the whole photo. */
 export function OutlinedPhoto({ photo, inView, outlined }: OutlinedPhotoProps) {
   const [isWhole, setIsWhole] = useState(false);
-  const closeUpHeight = useIsKeyboardOpen() ? HEIGHT_WHILE_TYPING : CLOSE_UP_HEIGHT;
+  const restingHeight = useWindowDimensions().height * CLOSE_UP_SHARE;
+  const closeUpHeight = useIsKeyboardOpen() ? HEIGHT_WHILE_TYPING : restingHeight;
   const { x, y, width, height } = regionAround(isWhole ? [] : inView, photo);
   const strokeWidth = Math.max(width, height) / 220;
   return (

@@ -24,9 +24,7 @@ export default function ScanScreen() {
   const chooseAPhoto = () => read(choosePhoto);
 
   if (stage.name === 'confirming') {
-    const label = stage.photo ? 'Retake' : 'Scan';
-    const action = { label, variant: 'outline', onPress: retake } as const;
-    return <ConfirmReceipt {...stage} draftId={draftId} action={action} />;
+    return <ConfirmReceipt {...stage} draftId={draftId} onRetake={retake} />;
   }
 
   if (stage.name === 'aiming' && access.status === 'denied') {
