@@ -1,16 +1,16 @@
 import { settledClaimMessage } from '@loyalty/domain/reminders';
 import { usePathname } from 'expo-router';
 import { useEffect, useRef } from 'react';
-import { claimApi, OPEN_CLAIMS, pollingWhilePending, useOpenClaimsQuery } from '@/services/claim';
+import { claimApi } from '@/services/claim';
 import { notifyNow } from '@/services/reminders';
+import { useOpenClaims } from './useOpenClaims';
 import { useAppDispatch } from './useStore';
 
 /** Tells of each claim that stops being pending. Returns whether any still is. */
 export function useSettledClaimAlerts(isWanted: boolean): boolean {
   const dispatch = useAppDispatch();
   const pathname = usePathname();
-  const claims = claimApi.endpoints.openClaims.useQueryState(OPEN_CLAIMS).data?.items;
-  useOpenClaimsQuery(OPEN_CLAIMS, pollingWhilePending(claims ?? []));
+  const claims = useOpenClaims().data?.items;
   const pendingIds = useRef<string[]>([]);
 
   useEffect(() => {

@@ -1,4 +1,5 @@
 import type { Route, RouteInput, RouteOutput } from '@loyalty/domain/api/route';
+import type { Dispatch } from '@reduxjs/toolkit';
 import {
   createApi,
   type BaseQueryFn,
@@ -26,6 +27,16 @@ export const api = createApi({
 
 /** What any change to the caller's points makes stale. */
 export const POINTS_TAGS = ['Member', 'Ledger'] as const;
+
+/** What RTK Query hands to an `onQueryStarted`. */
+export interface Lifecycle<Data> {
+  dispatch: Dispatch;
+  queryFulfilled: Promise<{ data: Data }>;
+}
+
+/** Undefined on a failure, which whoever made the request shows. */
+export const answerOf = <Data>({ queryFulfilled }: Lifecycle<Data>) =>
+  queryFulfilled.then(({ data }) => data).catch(() => undefined);
 
 type OptionalParts<Input> = {
   [Part in keyof Input]: object extends Input[Part] ? Part : never;

@@ -1,6 +1,5 @@
 import { claimRoutes, type Claim } from '@loyalty/domain/api/claim';
-import type { Dispatch } from '@reduxjs/toolkit';
-import { api, mutation, pagedQuery, POINTS_TAGS, query } from './api';
+import { answerOf, api, mutation, pagedQuery, POINTS_TAGS, query, type Lifecycle } from './api';
 
 export const CLAIM_POLL_MS = 30_000;
 
@@ -8,18 +7,6 @@ export const pollingWhilePending = (claims: (Claim | undefined)[]) => ({
   pollingInterval: claims.some((claim) => claim?.status === 'pending') ? CLAIM_POLL_MS : 0,
   skipPollingIfUnfocused: true,
 });
-
-/** The argument of `useOpenClaimsQuery`, so that its callers share one request. */
-export const OPEN_CLAIMS = { query: { filter: 'open' } } as const;
-
-interface Lifecycle<Data> {
-  dispatch: Dispatch;
-  queryFulfilled: Promise<{ data: Data }>;
-}
-
-/** Whoever made the request shows its failure. */
-const answerOf = <Data>({ queryFulfilled }: Lifecycle<Data>) =>
-  queryFulfilled.then(({ data }) => data).catch(() => undefined);
 
 /** The result screen shows a claim from the answer that changed it, with no second request. */
 async function showAtOnce(_: unknown, lifecycle: Lifecycle<Claim>): Promise<void> {

@@ -1,13 +1,9 @@
 import { redemptionRoutes, type Redemption } from '@loyalty/domain/api/redemption';
-import type { Dispatch } from '@reduxjs/toolkit';
-import { api, mutation, POINTS_TAGS, query } from './api';
+import { answerOf, api, mutation, POINTS_TAGS, query, type Lifecycle } from './api';
 
 /** The code screen opens on the answer that made or changed the code, even if the signal then goes. */
-async function keepCode(
-  _: unknown,
-  lifecycle: { dispatch: Dispatch; queryFulfilled: Promise<{ data: Redemption }> },
-): Promise<void> {
-  const value = (await lifecycle.queryFulfilled.catch(() => undefined))?.data;
+async function keepCode(_: unknown, lifecycle: Lifecycle<Redemption>): Promise<void> {
+  const value = await answerOf(lifecycle);
   if (!value) return;
   const entry = { endpointName: 'redemption', arg: { params: { id: value.id } }, value } as const;
   lifecycle.dispatch(redemptionApi.util.upsertQueryEntries([entry]));

@@ -1,17 +1,14 @@
 import { authRoutes, type Session } from '@loyalty/domain/api/auth';
 import type { Dispatch } from '@reduxjs/toolkit';
 import { signedOut, tokenReceived } from '@/store/session';
-import { api, mutation, requestFor } from './api';
+import { answerOf, api, mutation, requestFor, type Lifecycle } from './api';
 import { send } from './http';
 import { memberApi } from './member';
 
 /** The `onQueryStarted` of every mutation that answers a Session. */
-export async function openSession(
-  _: unknown,
-  { dispatch, queryFulfilled }: { dispatch: Dispatch; queryFulfilled: Promise<{ data: Session }> },
-) {
-  // The form that sent it shows a failure.
-  const session = await queryFulfilled.then(({ data }) => data).catch(() => undefined);
+export async function openSession(_: unknown, lifecycle: Lifecycle<Session>) {
+  const { dispatch } = lifecycle;
+  const session = await answerOf(lifecycle);
   if (!session) return;
   dispatch(
     memberApi.util.upsertQueryEntries([

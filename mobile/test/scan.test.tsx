@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { execFileSync } from 'node:child_process';
 import { printed, turned } from '../../domain/test/support/printed-receipt';
 import { haptics } from '@/services/haptics';
@@ -138,6 +138,33 @@ test.each([
   await erase(member);
   await waitFor(() => expect(photosOnDevice()).toEqual([]));
   expect(screen.queryByText(/Not submitted/)).toBeNull();
+});
+
+test('a double tap on Scan receipt opens one camera', async () => {
+  await launchApp(await venue.member());
+  const scanReceipt = await screen.findByRole('button', { name: 'Scan receipt' });
+  await act(async () => [1, 2].forEach(() => fireEvent.press(scanReceipt)));
+
+  await screen.findByTestId('camera');
+  expect(screen.getAllByTestId('camera', { includeHiddenElements: true })).toHaveLength(1);
+});
+
+test('Retake asks before it loses what was typed, and leaves no half-erased draft', async () => {
+  await showCameraACheck();
+  await launchApp(await venue.member());
+  await photograph();
+  await type('Total', '41');
+  await press('Retake');
+  await press('Keep editing');
+  expect(screen.getByLabelText('Total')).toHaveDisplayValue('41');
+
+  await setOnline(false);
+  await press('Retake');
+  await press('Start again');
+  await press('Back');
+  await screen.findByTestId('balance');
+  expect(screen.queryByText(/Not submitted/)).toBeNull();
+  expect(photosOnDevice()).toEqual([]);
 });
 
 test('a camera that is denied for good is explained, with Settings and typing offered', async () => {

@@ -25,7 +25,7 @@ export function ClaimRow({ claim, isOpen = false }: { claim: Claim; isOpen?: boo
           <StatusPill label={label} tone={tone} />
         )
       }
-      onPress={() => router.push(`/claim/${claim.id}`)}
+      onPress={() => router.navigate(`/claim/${claim.id}`)}
     />
   );
 }

@@ -3,12 +3,14 @@ import { POINTS_PER_DOLLAR } from '@loyalty/domain/earning';
 import { formatCents, formatCount } from '@loyalty/domain/money';
 import { TIER_NAMES } from '@loyalty/domain/tiers';
 import { View } from 'react-native';
+import { Figure } from '@/components/shared/Figure';
+import { OutcomeCard, OutcomeText } from '@/components/shared/OutcomeCard';
 import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
 import { useAllowsMotion } from '@/hooks/useAllowsMotion';
 import { useCountUp } from '@/hooks/useCountUp';
+import { statusLookOf } from './claim-status';
 import { GoodNews } from './GoodNews';
-import { Figure, Outcome, OutcomeText } from './Outcome';
 
 /** "$40.00 × 10 × 1.1 = 440, plus 10 for the visit". */
 function sumOf({ spendCents, multiplier, basePoints, visitPoints }: Breakdown): string {
@@ -52,11 +54,12 @@ interface CreditedClaimProps {
 
 export function CreditedClaim({ claim, breakdown, isNews }: CreditedClaimProps) {
   const { spendCents, multiplier, basePoints, visitPoints, totalPoints, tierBefore } = breakdown;
+  const { tone, icon } = statusLookOf(claim);
   const isMoving = useAllowsMotion() && isNews;
   const refundedCents = (claim.posTotalCents ?? spendCents) - spendCents;
   return (
     <>
-      <Outcome claim={claim} isMoving={isMoving}>
+      <OutcomeCard tone={tone} icon={icon} isMoving={isMoving}>
         {claim.isReversed ? (
           <OutcomeText>A manager took back the points for this receipt.</OutcomeText>
         ) : (
@@ -65,7 +68,7 @@ export function CreditedClaim({ claim, breakdown, isNews }: CreditedClaimProps) 
             <OutcomeText size="sm">{sumOf(breakdown)}</OutcomeText>
           </>
         )}
-      </Outcome>
+      </OutcomeCard>
       {isNews && <GoodNews breakdown={breakdown} />}
       <Card>
         <Figure

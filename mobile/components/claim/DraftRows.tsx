@@ -33,7 +33,7 @@ function DraftRow({ draft: { id, values } }: { draft: Draft }) {
           label="Review and submit"
           aria-label={`Review and submit ${title}`}
           size="sm"
-          onPress={() => router.push(`/scan/${id}`)}
+          onPress={() => router.navigate(`/scan/${id}`)}
         />
         <Button
           label="Discard"

@@ -28,7 +28,7 @@ export function GoodNews({ breakdown }: { breakdown: Breakdown }) {
           icon="workspace-premium"
           title={`You’ve reached ${TIER_NAMES[tierAfter]}`}
           subtitle={now ? `Your next receipts earn ${now.rule.multiplier}×` : 'See your new perks'}
-          onPress={() => router.replace('/tiers')}
+          onPress={() => router.navigate('/tiers')}
         />
       )}
       {reward && (

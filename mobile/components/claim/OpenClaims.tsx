@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import { SectionTitle } from '@/components/layout/SectionTitle';
+import { useOpenClaims } from '@/hooks/useOpenClaims';
 import { useScreenQuery } from '@/hooks/useScreenQuery';
 import { useAppSelector } from '@/hooks/useStore';
-import { claimApi, OPEN_CLAIMS, pollingWhilePending, useOpenClaimsQuery } from '@/services/claim';
 import { selectDrafts } from '@/store/drafts';
 import { ClaimRow } from './ClaimRow';
 import { DraftRows } from './DraftRows';
@@ -11,8 +11,7 @@ const SHOWN_ON_HOME = 3;
 
 /** Receipts that still need something, from the member or from the venue. */
 export function OpenClaims() {
-  const claims = claimApi.endpoints.openClaims.useQueryState(OPEN_CLAIMS).data?.items ?? [];
-  useScreenQuery(useOpenClaimsQuery(OPEN_CLAIMS, pollingWhilePending(claims)));
+  const claims = useScreenQuery(useOpenClaims()).data?.items ?? [];
   const hasDrafts = useAppSelector(selectDrafts).length > 0;
   if (claims.length === 0 && !hasDrafts) return null;
 
@@ -23,7 +22,7 @@ export function OpenClaims() {
         title="Open receipts"
         action={{
           label: more > 0 ? `${more} more` : 'All receipts',
-          onPress: () => router.push('/claim'),
+          onPress: () => router.navigate('/claim'),
         }}
       />
       <DraftRows />

@@ -1,12 +1,14 @@
 import type { Claim } from '@loyalty/domain/api/claim';
 import { formatDay } from '@loyalty/domain/calendar';
 import { formatCents } from '@loyalty/domain/money';
+import { Figure } from '@/components/shared/Figure';
 import { Notice } from '@/components/shared/Notice';
+import { OutcomeCard } from '@/components/shared/OutcomeCard';
 import { Card } from '@/components/ui/card';
-import { Heading } from '@/components/ui/heading';
-import { Figure, Outcome, OutcomeText } from './Outcome';
+import { statusLookOf } from './claim-status';
 
 function headlineOf({ status, reasonCode }: Claim): string {
+  if (reasonCode === 'claimed_by_you') return 'You claimed this one before';
   if (status === 'mismatch') return 'The totals don’t match';
   if (status === 'rejected') return 'No points for this receipt';
   return reasonCode === 'held' ? 'Waiting for a manager' : 'Waiting for the register';
@@ -16,7 +18,8 @@ function adviceOn({ status, reasonCode, isDisputed, isSlip, correctionsLeft }: C
   if (isDisputed && status === 'rejected') {
     return 'A manager will look into this. Keep the receipt: if it is yours, the points move to you.';
   }
-  if (reasonCode === 'claimed_by_you') return 'You already have the points for this check.';
+  if (reasonCode === 'claimed_by_you')
+    return 'Its points are in your history. A check earns only once.';
   if (reasonCode === 'already_claimed') {
     return 'Another member has the points for this check. If you paid it, tell us and a manager will look into it.';
   }
@@ -40,15 +43,11 @@ function adviceOn({ status, reasonCode, isDisputed, isSlip, correctionsLeft }: C
 export function UncreditedClaim({ claim }: { claim: Claim }) {
   const { posTotalCents, visitDate } = claim;
   const isMismatch = claim.status === 'mismatch' && posTotalCents !== null;
+  const { tone, icon } = statusLookOf(claim);
   const advice = adviceOn(claim);
   return (
     <>
-      <Outcome claim={claim}>
-        <Heading size="xl" className="text-center">
-          {headlineOf(claim)}
-        </Heading>
-        <OutcomeText role="status">{claim.reason}</OutcomeText>
-      </Outcome>
+      <OutcomeCard tone={tone} icon={icon} title={headlineOf(claim)} message={claim.reason} />
       <Card>
         <Figure label="Check number" value={claim.checkNumber} />
         {visitDate && <Figure label="Visit date" value={formatDay(visitDate)} />}

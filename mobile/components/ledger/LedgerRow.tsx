@@ -28,7 +28,7 @@ export function LedgerRow({ entry, opensClaim = true }: LedgerRowProps) {
       title={entry.description}
       subtitle={formatDayAndTime(entry.createdAtLocal)}
       trailing={<PointsPill points={entry.points} />}
-      onPress={claimId ? () => router.push(`/claim/${claimId}`) : undefined}
+      onPress={claimId ? () => router.navigate(`/claim/${claimId}`) : undefined}
     />
   );
 }

@@ -10,7 +10,7 @@ export const NO_POINTS_YET = 'No points yet. Scan a receipt to earn your first.'
 export function RecentPoints() {
   const ledger = useLedgerInfiniteQuery(undefined, { refetchCachedPages: false });
   const latest = ledger.data?.pages[0]?.items.slice(0, 3) ?? [];
-  const seeAll = { label: 'History', onPress: () => router.push('/history') };
+  const seeAll = { label: 'History', onPress: () => router.navigate('/history') };
   return (
     <>
       <SectionTitle title="Recent points" action={latest.length > 0 ? seeAll : undefined} />

@@ -68,7 +68,7 @@ export function BalanceCard({ member }: { member: Member }) {
       <View className="gap-1 border-t border-outline-100 px-4 pb-4 pt-2">
         <Pressable
           role="button"
-          onPress={() => router.push('/tiers')}
+          onPress={() => router.navigate('/tiers')}
           className="min-h-11 flex-row items-center justify-between gap-2 active:opacity-70"
         >
           <View className="shrink">

@@ -24,7 +24,7 @@ export function StaffShortcuts() {
         <Pressable
           key={label}
           role="button"
-          onPress={() => router.push(href)}
+          onPress={() => router.navigate(href)}
           className={cardStyle({
             class: 'grow basis-[28%] items-center gap-1 px-1 py-3 active:opacity-70',
           })}

@@ -3,10 +3,10 @@ import { formatDayAndTime } from '@loyalty/domain/calendar';
 import { CardRow } from '@/components/layout/CardRow';
 import { rewardIcon } from '@/components/reward/reward-icon';
 import { formatPoints } from '@/components/reward/reward-wording';
+import { OutcomeCard, type OutcomeCardProps } from '@/components/shared/OutcomeCard';
 import { PointsPill } from '@/components/shared/PointsPill';
-import { CodeOutcome, type CodeOutcomeProps } from './CodeOutcome';
 
-function outcomeOf({ status, cost, closedAtLocal }: Redemption): CodeOutcomeProps {
+function outcomeOf({ status, cost, closedAtLocal }: Redemption): OutcomeCardProps {
   const points = formatPoints(cost);
   const refund = cost > 0 ? `Your ${points} went back to your balance.` : 'It cost you nothing.';
   switch (status) {
@@ -31,7 +31,7 @@ export function ClosedCode({ code }: { code: Redemption }) {
   const { status, cost, title } = code;
   return (
     <>
-      <CodeOutcome {...outcomeOf(code)} />
+      <OutcomeCard {...outcomeOf(code)} />
       <CardRow
         icon={rewardIcon(title)}
         title={title}

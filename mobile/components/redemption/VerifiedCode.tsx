@@ -1,15 +1,15 @@
 import type { Verification } from '@loyalty/domain/api/redemption';
 import { formatDayAndTime } from '@loyalty/domain/calendar';
 import { View } from 'react-native';
-import { Figure } from '@/components/claim/Outcome';
 import { TierBadge } from '@/components/member/TierBadge';
 import { rewardIcon } from '@/components/reward/reward-icon';
 import { formatPoints } from '@/components/reward/reward-wording';
+import { Figure } from '@/components/shared/Figure';
+import { OutcomeCard, type OutcomeCardProps } from '@/components/shared/OutcomeCard';
 import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
-import { CodeOutcome, type CodeOutcomeProps } from './CodeOutcome';
 
-function verdictOn(code: Verification, wasJustUsed: boolean): CodeOutcomeProps {
+function verdictOn(code: Verification, wasJustUsed: boolean): OutcomeCardProps {
   const when = formatDayAndTime(code.closedAtLocal ?? code.expiresAtLocal);
   const refund = code.cost > 0 ? ' The member has the points back, and can redeem again.' : '';
   switch (code.status) {
@@ -40,7 +40,7 @@ export function VerifiedCode({ code, wasJustUsed }: { code: Verification; wasJus
   const isRefused = code.status !== 'issued' && !wasJustUsed;
   return (
     <>
-      <CodeOutcome {...verdictOn(code, wasJustUsed)} />
+      <OutcomeCard {...verdictOn(code, wasJustUsed)} />
       <Card>
         <Text size="lg" bold>
           {name || 'A former member'}

@@ -18,7 +18,7 @@ function treatNote({ treat, status, nextFrom }: TreatOffer): string {
   return status === 'used' ? `Enjoyed this year. ${next}` : next;
 }
 
-const openTiers = () => router.push('/tiers');
+const openTiers = () => router.navigate('/tiers');
 
 export function YourPerks({ rewards: { rule, treats } }: { rewards: Rewards }) {
   const tiers = useScreenQuery(useTiersQuery()).data?.tiers;

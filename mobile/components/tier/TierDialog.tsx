@@ -63,6 +63,7 @@ export function TierDialog({ rule, onClose }: { rule: TierRule; onClose: () => v
     <FormDialog
       title={`Edit ${TIER_NAMES[tier]}`}
       form={form}
+      isLong
       onSubmit={(body) => editTier({ params: { tier }, body }).unwrap()}
       onClose={onClose}
     >

@@ -31,7 +31,7 @@ export default function HomeScreen() {
         icon="photo-camera"
         size="lg"
         needsNetwork
-        onPress={() => router.push('/scan')}
+        onPress={() => router.navigate('/scan')}
       />
       <OpenCodes />
       <OpenClaims />

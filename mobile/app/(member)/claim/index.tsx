@@ -18,7 +18,7 @@ export default function ClaimsScreen() {
         label: 'Scan',
         icon: 'photo-camera',
         needsNetwork: true,
-        onPress: () => router.push('/scan'),
+        onPress: () => router.navigate('/scan'),
       }}
     >
       <PagedList

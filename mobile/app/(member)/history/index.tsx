@@ -17,7 +17,7 @@ export default function HistoryScreen() {
     <Screen
       title="History"
       subtitle="Points never expire"
-      action={{ label: 'Receipts', variant: 'outline', onPress: () => router.push('/claim') }}
+      action={{ label: 'Receipts', variant: 'outline', onPress: () => router.navigate('/claim') }}
       scroll={false}
     >
       <PagedList

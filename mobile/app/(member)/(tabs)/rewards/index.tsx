@@ -22,7 +22,7 @@ export default function RewardsScreen() {
       action={{
         label: 'History',
         variant: 'outline',
-        onPress: () => router.push('/history'),
+        onPress: () => router.navigate('/history'),
       }}
     >
       <QueryState query={query}>
