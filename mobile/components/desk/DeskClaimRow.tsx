@@ -9,7 +9,7 @@ import { Text } from '@/components/ui/text';
 import { StaffMark } from './MemberRow';
 import { REVIEW_LOOKS } from './wording';
 
-export const openCase = (claimId: string) => router.push(`/manage/claims/${claimId}`);
+export const openCase = (claimId: string) => router.navigate(`/manage/claims/${claimId}`);
 
 interface DeskClaimRowProps {
   claim: DeskClaim;

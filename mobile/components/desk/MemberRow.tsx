@@ -14,7 +14,7 @@ export function StaffMark({ role, className }: { role: Role; className?: string 
   return <StatusPill label={label} tone="warning" icon="badge" className={className} />;
 }
 
-export const openMember = (id: string) => router.push(`/manage/members/${id}`);
+export const openMember = (id: string) => router.navigate(`/manage/members/${id}`);
 
 interface MemberRowProps {
   member: DeskMember;

@@ -17,7 +17,7 @@ export function EventRow({ event, now }: { event: VenueEvent; now: number }) {
       icon={EVENT_ICONS[event.type]}
       title={event.title}
       subtitle={`${formatDayAndTime(event.startsAtLocal)} · ${EVENT_TYPE_NAMES[event.type]}`}
-      onPress={() => router.push(`/event/${event.id}`)}
+      onPress={() => router.navigate(`/event/${event.id}`)}
     >
       {state === 'going' && <StatusPill label="Going" tone="success" className="mt-1" />}
       {state === 'full' && <StatusPill label="Full" className="mt-1" />}

@@ -11,7 +11,7 @@ export function HoursReminder() {
       tone="warning"
       title="Check your opening hours"
       subtitle="Members are booking bays by the default hours."
-      onPress={() => router.push('/manage/hours')}
+      onPress={() => router.navigate('/manage/hours')}
     />
   );
 }

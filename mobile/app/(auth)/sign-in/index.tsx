@@ -54,11 +54,15 @@ export default function SignInScreen() {
           variant="link"
           size="sm"
           className="-my-2"
-          onPress={() => router.push('/forgot-password')}
+          onPress={() => router.navigate('/forgot-password')}
         />
       </Card>
       <AppleSignIn />
-      <Button label="Create an account" variant="outline" onPress={() => router.push('/sign-up')} />
+      <Button
+        label="Create an account"
+        variant="outline"
+        onPress={() => router.navigate('/sign-up')}
+      />
     </Screen>
   );
 }

@@ -37,7 +37,7 @@ export default function ManageScreen() {
               icon={icon}
               title={title}
               subtitle={subtitle}
-              onPress={() => router.push(href)}
+              onPress={() => router.navigate(href)}
             />
           ))}
         </Fragment>

@@ -21,9 +21,15 @@ export default function AccountScreen() {
   return (
     <Screen title="Account">
       <QueryState query={me}>{(loaded) => <ProfileCard member={loaded} />}</QueryState>
-      {isManager && <CardRow icon="tune" title="Manage" onPress={() => router.push('/manage')} />}
-      <CardRow icon="history" title="Points history" onPress={() => router.push('/history')} />
-      <CardRow icon="receipt-long" title="Your receipts" onPress={() => router.push('/claim')} />
+      {isManager && (
+        <CardRow icon="tune" title="Manage" onPress={() => router.navigate('/manage')} />
+      )}
+      <CardRow icon="history" title="Points history" onPress={() => router.navigate('/history')} />
+      <CardRow
+        icon="receipt-long"
+        title="Your receipts"
+        onPress={() => router.navigate('/claim')}
+      />
       <AddToWalletButton />
 
       {member && (

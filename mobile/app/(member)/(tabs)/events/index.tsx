@@ -33,7 +33,7 @@ export default function EventsScreen() {
   return (
     <Screen
       title="Events"
-      action={{ label: 'Private party', onPress: () => router.push('/party') }}
+      action={{ label: 'Private party', onPress: () => router.navigate('/party') }}
     >
       <EventCalendar
         events={events}

@@ -19,7 +19,7 @@ function CheckRow({ check }: { check: DeskCheck }) {
       title={checkTitle(check.number)}
       subtitle={`${formatCents(check.totalCents)} · ${formatDayWithYear(check.businessDay)}`}
       trailing={<StatusPill {...checkStateOf(check)} />}
-      onPress={() => router.push(`/manage/checks/${check.id}`)}
+      onPress={() => router.navigate(`/manage/checks/${check.id}`)}
     >
       {check.claimedBy && (
         <Text size="sm" tone="primary">{`Claimed by ${check.claimedBy.name}`}</Text>

@@ -31,7 +31,7 @@ export default function ClaimsScreen() {
         query={queries[list]}
         header={
           <>
-            <RegisterStatus onPress={() => router.push('/manage/register')} />
+            <RegisterStatus onPress={() => router.navigate('/manage/register')} />
             <Chips label="List" options={LISTS} value={list} onChange={setList} />
           </>
         }

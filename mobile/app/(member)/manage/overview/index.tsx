@@ -21,7 +21,7 @@ function Figures({ members, points, toReview, days, heaviestClaimers }: Overview
           icon="fact-check"
           tone="warning"
           title={`${countOf(toReview, 'claim needs', 'claims need')} a decision`}
-          onPress={() => router.push('/manage/claims')}
+          onPress={() => router.navigate('/manage/claims')}
         />
       )}
       <VenueTotals members={members} points={points} />
@@ -51,7 +51,7 @@ export default function OverviewScreen() {
   const overview = useOverviewQuery(undefined, POLLING);
   return (
     <Screen title="Overview">
-      <RegisterStatus onPress={() => router.push('/manage/register')} />
+      <RegisterStatus onPress={() => router.navigate('/manage/register')} />
       <QueryState query={overview}>{(figures) => <Figures {...figures} />}</QueryState>
     </Screen>
   );
