@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { readFile } from 'node:fs/promises';
 import sharp from 'sharp';
-import { creditedClaim, dispute, heldClaim } from '../server/test/support/desk';
+import { atDesk, creditedClaim, dispute, heldClaim } from '../server/test/support/desk';
 import {
   button,
   expect,
@@ -75,7 +75,7 @@ test('a refund becomes a reversal, which stops at zero', async ({ venue, open, c
   const member = await venue.member({ name: 'Sample Diner' });
   const manager = await venue.member({ role: 'manager' });
   const { check, claim } = await creditedClaim(venue, member, { number: '7', totalCents: 9240 });
-  await member.post('/redemptions', { stepId: 'step-1' });
+  await atDesk(manager).adjust(member, -500);
   await venue.ringUp({ ...check, refundedCents: 9240 });
 
   const page = await open(manager, '/manage/overview');
