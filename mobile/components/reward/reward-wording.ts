@@ -1,9 +1,9 @@
 import type { Rewards, RewardStep } from '@loyalty/domain/api/reward';
 import { shortfallFor } from '@loyalty/domain/ladder';
 import { formatCount, formatPrice } from '@loyalty/domain/money';
+import { countOf } from '@loyalty/domain/plural';
 
-export const formatPoints = (points: number): string =>
-  `${formatCount(points)} ${points === 1 ? 'point' : 'points'}`;
+export const formatPoints = (points: number): string => countOf(points, 'point');
 
 /** "550 to go · spend about $50", at the member's own multiplier. */
 export function formatShortfall(step: RewardStep, { balance, rule }: Rewards): string {

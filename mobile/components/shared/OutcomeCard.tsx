@@ -31,8 +31,10 @@ export const OutcomeText = (props: TextProps) => (
 
 /** What became of a claim or a code, in a colour that reads at arm's length. */
 export function OutcomeCard({ tone, icon, title, message, isMoving, children }: OutcomeCardProps) {
+  // Only words are announced: a number counting up would be read out at every step.
+  const announced = title ? ({ role: 'status', 'aria-live': 'polite' } as const) : undefined;
   return (
-    <Card role="status" aria-live="polite" tone={tone} className="items-center gap-2 py-6">
+    <Card {...announced} tone={tone} className="items-center gap-2 py-6">
       <Motion.View
         initial={{ scale: isMoving ? 0.2 : 1 }}
         animate={{ scale: 1 }}
