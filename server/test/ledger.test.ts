@@ -30,7 +30,9 @@ test('the database itself guards the ledger, the balance and the one credit per 
   await attempt((tx) => tx.updateTable('members').set({ balance: -1 })).toThrow(
     /check constraint/i,
   );
-  await attempt((tx) => tx.updateTable('claims').set({ status: 'credited' })).toThrow(/unique/i);
+  await attempt((tx) => tx.updateTable('claims').set({ status: 'credited' })).toThrow(
+    /unique|exclusion/i,
+  );
 });
 
 test('a write that fails undoes only itself', async () => {

@@ -4,8 +4,9 @@ import { migrate } from './migrate';
 import { postgresSql } from './postgres-dialect';
 import type { Database, Sql } from './types';
 
-// A failure to serialise, a deadlock, or a unique key that another write took first.
-const LOST_RACE = new Set(['40001', '40P01', '23505']);
+// A failure to serialise, a deadlock, a key that another write took first (unique or exclusive),
+// or a statement that was sent behind one that failed so.
+const LOST_RACE = new Set(['40001', '40P01', '23505', '23P01', '25P02']);
 
 // Times, counts and sums all fit a double, and SQLite returns them as numbers too.
 pg.types.setTypeParser(pg.types.builtins.INT8, Number);
@@ -26,6 +27,8 @@ export async function openPostgres(url: string, log: Logger): Promise<Database> 
   const pool = new pg.Pool({
     connectionString: url,
     connectionTimeoutMillis: 10_000,
+    // Statements that a write starts together are sent without waiting for one another.
+    pipeline: true,
     async onConnect(client) {
       // The query that was running fails by itself; unheard, the event would end the process.
       client.on('error', () => {});

@@ -1,7 +1,7 @@
 import { LAST_NAME } from '../last-name';
 import type { Statements } from './ddl';
 
-export const members: Statements = ({ key, clustered, appendOnly }) => [
+export const members: Statements = ({ key, clustered, oftenUpdated, appendOnly }) => [
   `create table "state" ("name" ${key} primary key, "value" text not null) ${clustered}`,
 
   `create table "tierRules" (
@@ -36,10 +36,10 @@ export const members: Statements = ({ key, clustered, appendOnly }) => [
     "tier" text not null default 'standard',
     "createdAt" bigint not null,
     "deletedAt" bigint
-  ) ${clustered}`,
+  ) ${oftenUpdated}`,
   `create index "members_by_name" on "members" ("searchName")`,
   `create index "members_by_last_name" on "members" ((${LAST_NAME}))`,
-  `create index "members_deleted" on "members" ("deletedAt", "balance") where "deletedAt" is not null`,
+  `create index "members_deleted" on "members" ("deletedAt") where "deletedAt" is not null`,
   `create index "members_on_staff" on "members" ("role") where "role" <> 'member'`,
 
   `create table "sessions" (

@@ -1,6 +1,6 @@
 import type { Statements } from './ddl';
 
-export const claims: Statements = ({ key, bytes, clustered }) => [
+export const claims: Statements = ({ key, bytes, clustered, contendedUnique }) => [
   `create table "checks" (
     "id" ${key} primary key,
     "number" ${key} not null,
@@ -63,7 +63,7 @@ export const claims: Statements = ({ key, bytes, clustered }) => [
     "doubtfulCents" integer not null,
     "reversedAt" bigint
   ) ${clustered}`,
-  `create unique index "one_credit_per_check" on "claims" ("checkId") where "status" = 'credited'`,
+  contendedUnique('one_credit_per_check', 'claims', 'checkId', `"status" = 'credited'`),
   // It also answers the daily cap and a repeated request, so a claim writes one index page fewer.
   `create index "claims_by_member" on "claims" ("memberId", "id", "createdDay", "idempotencyKey")`,
   `create index "claims_as_spend" on "claims" ("memberId", "spendDay", "spendCents", "doubtfulCents")

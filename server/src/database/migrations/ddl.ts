@@ -7,6 +7,10 @@ export interface Ddl {
   bytes: string;
   /** Ends a table of small rows that are found by their primary key. */
   clustered: string;
+  /** The same, for a table whose rows change often. */
+  oftenUpdated: string;
+  /** A unique index whose newest keys are looked up and added by many writes at once. */
+  contendedUnique(name: string, table: string, column: string, where: string): string;
   appendOnly(table: string): string[];
 }
 
@@ -17,6 +21,9 @@ export const DDL: Record<Engine, Ddl> = {
     key: 'text',
     bytes: 'blob',
     clustered: 'without rowid',
+    oftenUpdated: 'without rowid',
+    contendedUnique: (name, table, column, where) =>
+      `create unique index "${name}" on "${table}" ("${column}") where ${where}`,
     appendOnly: (table) =>
       ['update', 'delete'].map(
         (change) => `create trigger ${table}_no_${change} before ${change} on "${table}"
@@ -27,6 +34,12 @@ export const DDL: Record<Engine, Ddl> = {
     key: 'text collate "C"',
     bytes: 'bytea',
     clustered: '',
+    // With room on its page, a row is updated without touching any index.
+    oftenUpdated: 'with (fillfactor = 80)',
+    // Writes conflict by index page. A B-tree keeps the newest keys on one; a hash spreads them.
+    contendedUnique: (name, table, column, where) =>
+      `alter table "${table}" add constraint "${name}"
+        exclude using hash ("${column}" with =) where (${where})`,
     appendOnly: (table) => [
       `create function ${table}_refuse() returns trigger language plpgsql as
         $$ begin raise exception '${table} is append-only'; end $$`,
