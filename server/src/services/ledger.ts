@@ -37,8 +37,8 @@ export async function postPoints(
   if (!hasMoved) throw conflict('not_enough_points', 'There are not enough points for that.');
 
   const createdAt = clock.now();
-  for (const posting of postings) {
-    await insertEntry(tx, { ...posting, id: newId(), memberId, createdAt });
+  for (const { type, points, refId, description } of postings) {
+    await insertEntry(tx, { id: newId(), memberId, type, points, refId, description, createdAt });
   }
 }
 
