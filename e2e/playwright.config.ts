@@ -1,4 +1,5 @@
 import { defineConfig } from '@playwright/test';
+import { availableParallelism } from 'node:os';
 import { chromiumOptions } from './support/chromium';
 import { PHONE } from './support/screen';
 
@@ -6,7 +7,7 @@ export default defineConfig({
   testMatch: '**/*.spec.ts',
   outputDir: '../test-results/e2e',
   forbidOnly: !!process.env.CI,
-  workers: process.env.CI ? 2 : 1,
+  workers: Math.min(4, Math.max(2, availableParallelism() - 1)),
   timeout: 120_000,
   expect: { timeout: 20_000 },
   reporter: 'list',
