@@ -47,9 +47,10 @@ export type TierHolder = Awaited<ReturnType<typeof loadTierHolder>>;
 const selectSpend = prepared((sql, { memberId, since }: { memberId: string; since: Day }) =>
   sql
     .selectFrom('claims')
-    .select(['spendDay as day', 'spendCents as cents'])
+    .select(({ fn }) => ['spendDay as day', fn.sum<number>('spendCents').as('cents')])
     .where('memberId', '=', memberId)
     .where('spendDay', '>=', since)
+    .groupBy('spendDay')
     .$narrowType<{ day: Day }>(),
 );
 

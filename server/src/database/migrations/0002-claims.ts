@@ -68,7 +68,7 @@ export const claims: Statements = ({ key, bytes, clustered, contendedUnique }) =
   `create index "claims_by_member" on "claims" ("memberId", "id", "createdDay", "idempotencyKey")`,
   `create index "claims_as_spend" on "claims" ("memberId", "spendDay", "spendCents", "doubtfulCents")
     where "spendDay" is not null`,
-  `create index "claims_unsettled" on "claims" ("memberId", "id")
+  `create index "claims_unsettled" on "claims" ("memberId", "id", "status", "review", "submittedAt")
     where "status" <> 'credited' and "dismissedAt" is null`,
   `create index "claims_waiting" on "claims" ("checkNumber", "waitsUntil")
     where "waitsUntil" is not null`,
