@@ -16,11 +16,7 @@ interface QueuedWrite {
  * Writes that arrive together share one commit, and so one sync to disk. Each has a savepoint of
  * its own, so a refusal undoes only itself, and nobody is answered before the commit.
  */
-export function sharedCommitWriter(
-  sqlite: Sqlite.Database,
-  tx: Sql,
-  onCommit: (writes: number) => void,
-) {
+export function sharedCommitWriter(sqlite: Sqlite.Database, tx: Sql) {
   const queue: QueuedWrite[] = [];
   let draining: Promise<void> | undefined;
 
@@ -66,7 +62,6 @@ export function sharedCommitWriter(
       for (const write of writes) answers.push(await runInSavepoint(write));
       commit.run();
       for (const answer of answers) answer();
-      onCommit(writes.length);
     } catch (error) {
       for (const write of writes) write.reject(error);
       if (sqlite.inTransaction) sqlite.exec('rollback');

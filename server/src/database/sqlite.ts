@@ -1,6 +1,5 @@
 import { mkdirSync, writeFileSync } from 'node:fs';
 import Sqlite from 'better-sqlite3';
-import { backgroundCheckpointer } from './checkpointer';
 import { migrate } from './migrate';
 import { LOCK_WAIT_MS, sharedCommitWriter } from './shared-commit';
 import { sqliteSql, statementCache } from './sqlite-dialect';
@@ -39,8 +38,7 @@ export async function openSqlite(dataDir: string): Promise<Database> {
     return statement;
   }
 
-  const checkpointer = backgroundCheckpointer(file);
-  const { write, idle } = sharedCommitWriter(writer, tx, checkpointer.countWrites);
+  const { write, idle } = sharedCommitWriter(writer, tx);
   return {
     engine: 'sqlite',
     read: sqliteSql(forReading),
@@ -51,7 +49,6 @@ export async function openSqlite(dataDir: string): Promise<Database> {
     },
     async close() {
       await idle();
-      await checkpointer.close();
       reader.close();
       writer.close();
     },
