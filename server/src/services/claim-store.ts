@@ -5,10 +5,12 @@ import { VISIT_POINTS } from '@loyalty/domain/earning';
 import { CLAIM_WINDOW_DAYS, CORRECTIONS_PER_CLAIM } from '@loyalty/domain/matching';
 import { reasonText } from '@loyalty/domain/verdict';
 import type { Context } from '../context';
+import { newId } from '../database/ids';
 import { pickColumns, prepared } from '../database/prepared';
 import type { ClaimRow } from '../database/tables/claims';
 import type { Sql } from '../database/types';
 import { notFound } from '../errors';
+import type { ClaimValues } from './claim-facts';
 
 /** The columns that a verdict sets, as they stand before one. */
 export const UNJUDGED = {
@@ -32,6 +34,25 @@ export const UNJUDGED = {
   doubtfulCents: 0,
   reversedAt: null,
 } satisfies Partial<ClaimRow>;
+
+/** A claim as it is made, before its verdict. */
+export const newClaim = (
+  { time }: Context,
+  { memberId, idempotencyKey }: { memberId: string; idempotencyKey?: string },
+  values: ClaimValues,
+): ClaimRow => ({
+  id: newId(),
+  memberId,
+  idempotencyKey: idempotencyKey ?? null,
+  createdAt: values.submittedAt,
+  createdDay: time.day(values.submittedAt),
+  attempts: 1,
+  corrections: 0,
+  hasPhoto: 0,
+  // Last, since V8 is slow to add properties to a copy.
+  ...UNJUDGED,
+  ...values,
+});
 
 const CHANGING_COLUMNS = [
   ...(Object.keys(UNJUDGED) as (keyof typeof UNJUDGED)[]),

@@ -5,7 +5,6 @@ import { DAY_MS } from '@loyalty/domain/calendar';
 import { canonicalCheckNumber } from '@loyalty/domain/check-number';
 import { CLAIM_WINDOW_DAYS, CLAIMS_PER_DAY } from '@loyalty/domain/matching';
 import type { Context } from '../context';
-import { newId } from '../database/ids';
 import { pageNewestFirst } from '../database/page';
 import { prepared } from '../database/prepared';
 import type { ClaimRow } from '../database/tables/claims';
@@ -13,7 +12,14 @@ import type { Sql } from '../database/types';
 import { conflict, invalidField, Refusal } from '../errors';
 import { CREDITED, type ClaimValues } from './claim-facts';
 import { refreshCheck } from './claim-lookup';
-import { correctionsLeft, loadClaim, presentClaim, saveClaim, UNJUDGED } from './claim-store';
+import {
+  correctionsLeft,
+  loadClaim,
+  newClaim,
+  presentClaim,
+  saveClaim,
+  UNJUDGED,
+} from './claim-store';
 import { settleClaim } from './settling';
 
 interface OwnClaim {
@@ -67,20 +73,7 @@ export async function submitClaim(
   ctx: Context,
   input: ClaimInput & { memberId: string; idempotencyKey?: string },
 ): Promise<Claim> {
-  const values = valuesOf(ctx, input);
-  const claim: ClaimRow = {
-    id: newId(),
-    memberId: input.memberId,
-    idempotencyKey: input.idempotencyKey ?? null,
-    createdAt: values.submittedAt,
-    createdDay: ctx.time.day(values.submittedAt),
-    attempts: 1,
-    corrections: 0,
-    hasPhoto: 0,
-    // Last, since V8 is slow to add properties to a copy.
-    ...UNJUDGED,
-    ...values,
-  };
+  const claim = newClaim(ctx, input, valuesOf(ctx, input));
 
   // A repeat, or a claim past the cap, never reaches the register.
   const mayAsk = ctx.settings.POS_LOOKUP_URL && !(await admit(ctx.db.read, claim));

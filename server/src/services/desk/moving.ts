@@ -2,12 +2,11 @@
 import type { ClaimCase } from '@loyalty/domain/api/desk';
 import { canEarn } from '@loyalty/domain/decisions';
 import type { Context } from '../../context';
-import { newId } from '../../database/ids';
 import type { CheckRow, ClaimRow } from '../../database/tables/claims';
 import type { Sql } from '../../database/types';
 import { conflict } from '../../errors';
 import { CREDITED, loadClaimant } from '../claim-facts';
-import { saveClaim, UNJUDGED } from '../claim-store';
+import { newClaim, saveClaim, UNJUDGED } from '../claim-store';
 import { creditClaim } from '../crediting';
 import { recordManagerAction } from '../manager-action';
 import { recountSpend } from '../standing';
@@ -24,24 +23,17 @@ interface Move {
   note: string;
 }
 
-function claimOnBehalfOf({ clock, time }: Context, memberId: string, check: CheckRow): ClaimRow {
-  const now = clock.now();
-  return {
-    ...UNJUDGED,
-    id: newId(),
-    memberId,
-    idempotencyKey: null,
-    checkNumber: check.number,
-    enteredTotalCents: check.totalCents,
-    visitDate: check.businessDay,
-    createdAt: now,
-    createdDay: time.day(now),
-    submittedAt: now,
-    attempts: 1,
-    corrections: 0,
-    hasPhoto: 0,
-  };
-}
+const claimOnBehalfOf = (ctx: Context, memberId: string, check: CheckRow): ClaimRow =>
+  newClaim(
+    ctx,
+    { memberId },
+    {
+      checkNumber: check.number,
+      enteredTotalCents: check.totalCents,
+      visitDate: check.businessDay,
+      submittedAt: ctx.clock.now(),
+    },
+  );
 
 /** The owner's own claim on the check, a dispute before any other. Their other disputes end. */
 async function takeOwnersClaim(tx: Sql, memberId: string, checkId: string) {
