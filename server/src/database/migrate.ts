@@ -6,6 +6,7 @@ import { rewards } from './migrations/0003-rewards';
 import { venue } from './migrations/0004-venue';
 import { account } from './migrations/0005-account';
 import { register } from './migrations/0006-register';
+import { checkPayments } from './migrations/0007-check-payments';
 import { DDL, type Statements } from './migrations/ddl';
 import type { Engine, Sql } from './types';
 
@@ -17,6 +18,7 @@ const MIGRATIONS: Record<string, Statements> = {
   '0004-venue': venue,
   '0005-account': account,
   '0006-register': register,
+  '0007-check-payments': checkPayments,
 };
 
 export async function migrate(db: Sql, engine: Engine): Promise<void> {

@@ -77,7 +77,13 @@ export interface ClaimRow {
 export interface ClaimTables {
   checks: CheckRow;
   /** The id under which each source knows a check. */
-  checkSources: { externalId: string; source: string; checkId: string };
+  checkSources: {
+    externalId: string;
+    source: string;
+    checkId: string;
+    /** JSON, from a source that lists them: every payment of the check that it has shown. */
+    payments: string | null;
+  };
   claims: ClaimRow;
   misses: { id: string; memberId: string; checkId: string; createdAt: number };
   photos: { claimId: string; memberId: string; createdAt: number; jpeg: Buffer };
