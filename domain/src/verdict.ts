@@ -45,6 +45,8 @@ export interface JudgedCheck extends CheckAmounts {
   spendDay: Day;
   claimedBy: string | null;
   exposedAt: number | null;
+  /** A claim on it that a manager rejected. */
+  declinedClaimId: string | null;
 }
 
 export interface ClaimFacts {
@@ -98,6 +100,9 @@ export function judgeClaim(claim: ClaimFacts, check: JudgedCheck | undefined): V
     const isMiss = !slip || claim.recentMisses >= GUESSING.missesBeforeNoSlips;
     return { status: 'mismatch', reasonCode: slip ?? 'wrong_total', isMiss };
   }
+
+  // Or a rejected guesser would only need a second account, with its own allowance.
+  if (check.declinedClaimId) return pending('held');
 
   const spendCents = keptCents(check);
   const isDoubtful =

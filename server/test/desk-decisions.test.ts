@@ -47,6 +47,25 @@ describe('a held claim', () => {
     expect((await desk.decide(owners, 'approve')).body.claim.status).toBe('credited');
   });
 
+  test('once rejected, sends every later claim on its check to a manager, however small', async () => {
+    const { venue, desk, member } = await startDesk();
+    await heldClaim(venue, member, { totalCents: 14_000 });
+    const { check, claim } = await heldClaim(venue, member, { totalCents: 2000 });
+    await desk.decide(claim, 'reject');
+
+    const [secondAccount, owner] = [await venue.member(), await venue.member()];
+    const claims = [(await secondAccount.claim(check)).body, (await owner.claim(check)).body];
+    expect(claims).toMatchObject([{ reasonCode: 'held' }, { reasonCode: 'held' }]);
+    await desk.decide(claims[1], 'approve');
+    expect([(await secondAccount.me()).balance, (await owner.me()).balance]).toEqual([0, 210]);
+    expect(await desk.reviews()).toEqual([]);
+
+    const sameNumber = await venue
+      .advance(DAY_MS)
+      .then(() => venue.ringUp({ number: check.number }));
+    expect((await secondAccount.claim(sameNumber)).body.status).toBe('credited');
+  });
+
   test('is decided once, however many managers tap at once', async () => {
     const { venue, desk, member, newManager } = await startDesk();
     const second = await newManager('Second Manager');

@@ -6,18 +6,25 @@ import { statusLookOf } from '@/components/claim/claim-status';
 import { Notice } from '@/components/shared/Notice';
 import { missesText } from './wording';
 
-function whyReviewed({ claim, check, recentMisses }: ClaimCase) {
+function whyHeld({ claim, check, otherClaims, recentMisses }: ClaimCase) {
+  if (otherClaims.some(({ reasonCode }) => reasonCode === 'declined')) {
+    return 'A manager has rejected another claim on this check.';
+  }
+  return check?.exposedAtLocal
+    ? `A mismatch revealed this total on ${formatDayAndTime(check.exposedAtLocal)}.`
+    : `${claim.member.name} has entered ${missesText(recentMisses)}.`;
+}
+
+function whyReviewed(claimCase: ClaimCase) {
+  const { claim, check } = claimCase;
   if (!check || !claim.review) return undefined;
   const { name } = claim.member;
   if (claim.review === 'held') {
-    const cause = check.exposedAtLocal
-      ? `A mismatch revealed this total on ${formatDayAndTime(check.exposedAtLocal)}.`
-      : `${name} has entered ${missesText(recentMisses)}.`;
     const advice =
       check.status === 'open'
         ? 'It can be approved once the register closes the check again.'
         : 'Approve it only if the photo or the paper receipt matches.';
-    return { title: 'Held as a possible guess', message: `${cause} ${advice}` };
+    return { title: 'Held as a possible guess', message: `${whyHeld(claimCase)} ${advice}` };
   }
   if (claim.review === 'disputed') {
     const holder = check.claimedBy?.name ?? 'Another member';

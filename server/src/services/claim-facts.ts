@@ -34,6 +34,14 @@ export const checksWithClaimant = (sql: Sql) =>
         .where('review', '=', raw.lit('held' as const))
         .limit(1)
         .as('heldClaimId'),
+      eb
+        .selectFrom('claims')
+        .select('claims.id')
+        .whereRef('checkId', '=', 'checks.id')
+        .where('claims.status', '<>', CREDITED)
+        .where('reasonCode', '=', raw.lit('declined' as const))
+        .limit(1)
+        .as('declinedClaimId'),
     ]);
 
 const selectOnDay = prepared(
