@@ -50,6 +50,18 @@ describe('moving a check', () => {
     expect(await desk.reviews()).toMatchObject([{ member: { id: owner.id }, review: 'refunded' }]);
   });
 
+  test("uses none of the owner's five claims a day", async () => {
+    const { venue, desk, member } = await startDesk();
+    const owner = await venue.member();
+    const statuses = [];
+    for (let count = 0; count < 6; count += 1) {
+      if (count % 2) await desk.move((await creditedClaim(venue, member)).claim, owner);
+      statuses.push((await owner.claim(await venue.ringUp())).status);
+    }
+    expect(statuses).toEqual([200, 200, 200, 200, 200, 429]);
+    expect((await owner.get('/claims')).body.items).toHaveLength(8);
+  });
+
   test('can be undone, and never takes reversed points a second time', async () => {
     const { venue, desk, member } = await startDesk();
     const { claim } = await creditedClaim(venue, member);

@@ -45,16 +45,26 @@ const hasValues = (claim: ClaimValues, values: ClaimValues) =>
   claim.enteredTotalCents === values.enteredTotalCents &&
   claim.visitDate === values.visitDate;
 
-const selectEarlier = prepared((sql, claim: Pick<ClaimRow, 'memberId' | 'idempotencyKey'>) => {
-  const own = sql.selectFrom('claims').where('memberId', '=', claim.memberId);
-  const underKey = own.select('id').where('idempotencyKey', '=', claim.idempotencyKey);
-  const oldestOfLastFew = own
+const claimsOf = (sql: Sql, memberId: string) =>
+  sql.selectFrom('claims').where('memberId', '=', memberId);
+
+const oldestOfLastFew = (claims: ReturnType<typeof claimsOf>) =>
+  claims
     .select('createdDay')
     .orderBy('id', 'desc')
     .limit((eb) => eb.lit(1))
     .offset((eb) => eb.lit(CLAIMS_PER_DAY - 1));
-  return sql.selectNoFrom([underKey.as('repeatedId'), oldestOfLastFew.as('cappedDay')]);
+
+const selectEarlier = prepared((sql, claim: Pick<ClaimRow, 'memberId' | 'idempotencyKey'>) => {
+  const own = claimsOf(sql, claim.memberId);
+  const underKey = own.select('id').where('idempotencyKey', '=', claim.idempotencyKey);
+  return sql.selectNoFrom([underKey.as('repeatedId'), oldestOfLastFew(own).as('cappedDay')]);
 });
+
+/** Leaves out claims that a manager made. The index cannot tell those, so only a full day asks. */
+const selectOwnCappedDay = prepared((sql, { memberId }: Pick<ClaimRow, 'memberId'>) =>
+  oldestOfLastFew(claimsOf(sql, memberId).where('attempts', '>', 0)),
+);
 
 /** The claim that this request already made, if it is a repeat. Otherwise it must fit the cap. */
 async function admit(sql: Sql, claim: ClaimRow): Promise<ClaimRow | undefined> {
@@ -65,6 +75,8 @@ async function admit(sql: Sql, claim: ClaimRow): Promise<ClaimRow | undefined> {
     throw conflict('key_reused', 'That Idempotency-Key was already used for another claim.');
   }
   if (earlier?.cappedDay !== claim.createdDay) return undefined;
+  const [own] = await selectOwnCappedDay(sql, claim);
+  if (own?.createdDay !== claim.createdDay) return undefined;
   const message = `You can claim ${CLAIMS_PER_DAY} receipts a day. Keep this one for tomorrow.`;
   throw new Refusal(429, 'daily_cap', message);
 }
@@ -114,7 +126,7 @@ export function listClaims(
   ctx: Context,
   { memberId, filter, ...page }: PageQuery & { memberId: string; filter: 'all' | 'open' },
 ) {
-  const own = ctx.db.read.selectFrom('claims').selectAll().where('memberId', '=', memberId);
+  const own = claimsOf(ctx.db.read, memberId).selectAll();
   const open = own
     .where('status', '<>', CREDITED)
     .where('dismissedAt', 'is', null)

@@ -45,6 +45,7 @@ export interface ClaimRow {
   posTotalCents: number | null;
   posDate: Day | null;
   isSlip: Flag;
+  /** Zero for a claim that a manager made, by moving a check to its owner. */
   attempts: number;
   corrections: number;
   createdAt: number;

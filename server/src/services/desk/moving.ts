@@ -23,8 +23,8 @@ interface Move {
   note: string;
 }
 
-const claimOnBehalfOf = (ctx: Context, memberId: string, check: CheckRow): ClaimRow =>
-  newClaim(
+const claimOnBehalfOf = (ctx: Context, memberId: string, check: CheckRow): ClaimRow => ({
+  ...newClaim(
     ctx,
     { memberId },
     {
@@ -33,7 +33,9 @@ const claimOnBehalfOf = (ctx: Context, memberId: string, check: CheckRow): Claim
       visitDate: check.businessDay,
       submittedAt: ctx.clock.now(),
     },
-  );
+  ),
+  attempts: 0,
+});
 
 /** The owner's own claim on the check, a dispute before any other. Their other disputes end. */
 async function takeOwnersClaim(tx: Sql, memberId: string, checkId: string) {
