@@ -43,6 +43,7 @@ test('a member is found by name, last name, e-mail or code, and a deleted one is
   expect((await desk.get(`/manage/members/${sought.id}`)).body).toMatchObject({
     name: 'Deleted member',
     isDeleted: true,
+    recentMisses: 0,
   });
 });
 

@@ -7,11 +7,19 @@ import type { Context } from '../../context';
 import { pageNewestFirst } from '../../database/page';
 import type { ClaimRow } from '../../database/tables/claims';
 import type { Sql } from '../../database/types';
-import { CREDITED, loadClaimant } from '../claim-facts';
+import { CREDITED } from '../claim-facts';
 import { loadClaim } from '../claim-store';
 import { loadTierRules } from '../standing';
 import { listActions } from './actions';
-import { asRead, loadCheck, loadMember, pointsHeldBy, presentChecks, presentClaims } from './views';
+import {
+  asRead,
+  loadCheck,
+  loadMember,
+  pointsHeldBy,
+  presentChecks,
+  presentClaims,
+  recentMissesOf,
+} from './views';
 
 const MOST_SHOWN = 50;
 
@@ -78,7 +86,7 @@ export async function getCase(
     claim: shown as ClaimCase['claim'],
     check: shownCheck,
     otherClaims,
-    recentMisses: member.isDeleted ? 0 : (await loadClaimant(ctx, sql, member.id)).recentMisses,
+    recentMisses: await recentMissesOf(ctx, member),
     isOwn,
     offers,
     movableClaimId: isMovable && credited ? credited.id : null,

@@ -5,10 +5,16 @@ import { sql as raw, type RawBuilder } from 'kysely';
 import type { Context } from '../../context';
 import { LAST_NAME } from '../../database/last-name';
 import { pageNewestFirst } from '../../database/page';
-import { loadClaimant } from '../claim-facts';
 import { canonicalCode } from '../codes';
 import { getMember, searchNameOf } from '../member';
-import { asRead, loadMember, presentClaims, presentMember, selectMembers } from './views';
+import {
+  asRead,
+  loadMember,
+  presentClaims,
+  presentMember,
+  recentMissesOf,
+  selectMembers,
+} from './views';
 
 const LAST_CHARACTER = '\u{10FFFF}';
 
@@ -45,10 +51,9 @@ export async function findMembers(
 }
 
 export async function getDeskMember(ctx: Context, { memberId }: { memberId: string }) {
-  const { name, isDeleted } = await loadMember(ctx.db.read, memberId);
-  const recentMisses = isDeleted
-    ? 0
-    : (await loadClaimant(ctx, ctx.db.read, memberId)).recentMisses;
+  const member = await loadMember(ctx.db.read, memberId);
+  const { name, isDeleted } = member;
+  const recentMisses = await recentMissesOf(ctx, member);
   return { ...(await getMember(ctx, { memberId })), name, isDeleted, recentMisses };
 }
 

@@ -5,7 +5,7 @@ import type { ClaimRow } from '../../database/tables/claims';
 import type { MemberRow } from '../../database/tables/members';
 import type { Sql } from '../../database/types';
 import { notFound } from '../../errors';
-import { selectCheck, type ClaimedCheck } from '../claim-facts';
+import { loadClaimant, selectCheck, type ClaimedCheck } from '../claim-facts';
 import { presentClaim } from '../claim-store';
 
 export const selectMembers = (sql: Sql) =>
@@ -31,6 +31,9 @@ export async function loadMembers(sql: Sql, ids: string[]): Promise<(id: string)
 }
 
 export const loadMember = async (sql: Sql, id: string) => (await loadMembers(sql, [id]))(id);
+
+export const recentMissesOf = async (ctx: Context, { id, isDeleted }: DeskMember) =>
+  isDeleted ? 0 : (await loadClaimant(ctx, ctx.db.read, id)).recentMisses;
 
 export async function loadCheck(sql: Sql, id: string): Promise<ClaimedCheck> {
   const [check] = await selectCheck(sql, { checkId: id });
