@@ -1,44 +1,21 @@
 // Thunks that take a draft from the device to the venue.
 import type { Claim } from '@loyalty/domain/api/claim';
-import { PHOTO_TYPE, photoRoutes } from '@loyalty/domain/api/photo';
 import type { CheckedClaimForm } from '@loyalty/domain/claim-form';
 import { nanoid } from '@reduxjs/toolkit';
 import type { AppDispatch, RootState } from '@/store';
-import { draftRemoved, draftSaved, selectDraft } from '@/store/drafts';
-import { requestFor } from './api';
+import { draftBecameUpload, draftRemoved, draftSaved, selectDraft } from '@/store/drafts';
 import { claimApi } from './claim';
-import { failureOf, isRetryable } from './failure';
-import { callServer } from './http';
-import { discardKeptPhoto, readPhoto } from './photo-storage';
-
-const UPLOAD_TIMEOUT_MS = 60_000;
-const UPLOAD_PAUSES_MS = [0, 5000, 30_000];
+import { discardKeptPhoto, keepPhoto, readPhoto } from './photo-storage';
+import { sendPhoto } from './photo-upload';
 
 export const discardDraft = (draftId: string) => (dispatch: AppDispatch) => {
   dispatch(draftRemoved(draftId));
   discardKeptPhoto(draftId).catch(() => undefined);
 };
 
-/** The points never depend on the photo, so after a few tries it is given up without a word. */
-const uploadPhoto =
-  (claimId: string, photo: ArrayBuffer) =>
-  async (dispatch: AppDispatch, getState: () => RootState) => {
-    const { generation } = getState().session;
-    const request = {
-      ...requestFor(photoRoutes.upload, { params: { id: claimId } }),
-      headers: { 'Content-Type': PHOTO_TYPE },
-      data: photo,
-      timeout: UPLOAD_TIMEOUT_MS,
-    };
-    for (const pause of UPLOAD_PAUSES_MS) {
-      await new Promise((resume) => setTimeout(resume, pause));
-      // By now the phone may be another member's.
-      if (getState().session.generation !== generation) return;
-      const failure = await dispatch(callServer(request)).then(() => undefined, failureOf);
-      if (!failure) return void dispatch(claimApi.util.invalidateTags(['Claim']));
-      if (!isRetryable(failure)) return;
-    }
-  };
+/** Gives the photo's bytes only if the device has no room to keep it. */
+const keepOrRead = (draftId: string, uri: string) =>
+  keepPhoto({ draftId, uri }).catch(() => readPhoto(uri).catch(() => undefined));
 
 interface Submission {
   id: string;
@@ -55,17 +32,18 @@ export const submitDraft =
     const lastSent = earlier?.body === body ? earlier : { body, key: nanoid() };
     dispatch(draftSaved({ ...draft, lastSent }));
 
-    const [claim, photo] = await Promise.all([
+    const [claim, unkept] = await Promise.all([
       dispatch(
         claimApi.endpoints.submitClaim.initiate({
           body: draft.values,
           headers: { 'idempotency-key': lastSent.key },
         }),
       ).unwrap(),
-      photoUri ? readPhoto(photoUri).catch(() => undefined) : undefined,
+      photoUri ? keepOrRead(draft.id, photoUri) : undefined,
     ]);
 
-    dispatch(discardDraft(draft.id));
-    if (photo) void dispatch(uploadPhoto(claim.id, photo));
+    if (photoUri && !unkept) dispatch(draftBecameUpload({ draftId: draft.id, claimId: claim.id }));
+    else dispatch(discardDraft(draft.id));
+    if (unkept) void dispatch(sendPhoto(claim.id, unkept));
     return claim;
   };

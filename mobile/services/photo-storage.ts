@@ -1,4 +1,4 @@
-// Receipt photos on the phone. Those of unsent drafts live in documents, which the system never
+// Receipt photos on the phone. Those not yet sent live in documents, which the system never
 // clears; the rest are working copies in the cache.
 import { Directory, File, Paths } from 'expo-file-system';
 

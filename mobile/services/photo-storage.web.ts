@@ -1,4 +1,4 @@
-// Receipt photos in a browser: those of unsent drafts in IndexedDB, the rest behind blob: URLs.
+// Receipt photos in a browser: those not yet sent in IndexedDB, the rest behind blob: URLs.
 import { clear, createStore, del, get, set } from 'idb-keyval';
 
 const kept = createStore('receipts', 'photos');

@@ -12,9 +12,15 @@ export interface Draft {
   lastSent?: { body: string; key: string };
 }
 
+/** The photo of a submitted draft, still kept under that draft's id until the venue has it. */
+export interface Upload {
+  draftId: string;
+  claimId: string;
+}
+
 export const draftsSlice = createSlice({
   name: 'drafts',
-  initialState: { items: [] as Draft[] },
+  initialState: { items: [] as Draft[], uploads: [] as Upload[] },
   reducers: {
     draftSaved({ items }, { payload }: PayloadAction<Draft>) {
       const saved = items.find(({ id }) => id === payload.id);
@@ -24,14 +30,22 @@ export const draftsSlice = createSlice({
     draftRemoved(state, { payload }: PayloadAction<string>) {
       state.items = state.items.filter(({ id }) => id !== payload);
     },
+    draftBecameUpload(state, { payload }: PayloadAction<Upload>) {
+      state.items = state.items.filter(({ id }) => id !== payload.draftId);
+      state.uploads.push(payload);
+    },
+    uploadEnded(state, { payload }: PayloadAction<string>) {
+      state.uploads = state.uploads.filter(({ draftId }) => draftId !== payload);
+    },
   },
   selectors: {
     selectDrafts: ({ items }) => items,
     selectDraft: ({ items }, draftId: string | undefined) => items.find(({ id }) => id === draftId),
+    selectUploads: ({ uploads }) => uploads,
   },
 });
 
-export const { draftSaved, draftRemoved } = draftsSlice.actions;
-export const { selectDrafts, selectDraft } = draftsSlice.selectors;
+export const { draftSaved, draftRemoved, draftBecameUpload, uploadEnded } = draftsSlice.actions;
+export const { selectDrafts, selectDraft, selectUploads } = draftsSlice.selectors;
 
 onSignOut(discardAllPhotos);

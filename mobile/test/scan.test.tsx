@@ -1,4 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import axios from 'axios';
+import { File } from 'expo-file-system';
 import { execFileSync } from 'node:child_process';
 import { printed, turned } from '../../domain/test/support/printed-receipt';
 import { haptics } from '@/services/haptics';
@@ -33,6 +35,9 @@ async function photograph() {
 
 const photosOnDevice = () => [...files.keys()].filter((uri) => uri.endsWith('.jpg'));
 
+const expectPhotoAtVenue = (member: any) =>
+  waitFor(async () => expect((await member.get('/claims')).body.items[0].imagePath).not.toBeNull());
+
 beforeAll(() => {
   const draw = `require('sharp')({ create: { width: 8, height: 8, channels: 3, background: 'white' } }).jpeg().pipe(process.stdout)`;
   camera.jpeg = new Uint8Array(execFileSync(process.execPath, ['-e', draw]));
@@ -60,10 +65,77 @@ test('three taps credit a receipt; its shrunk photo is uploaded and then leaves 
   await screen.findByText('+450');
   await screen.findByText('Your balance is now 450');
   expect(felt).toHaveBeenCalledTimes(1);
-  await waitFor(async () =>
-    expect((await member.get('/claims')).body.items[0].imagePath).not.toBeNull(),
-  );
-  expect(photosOnDevice()).toEqual([]);
+  await expectPhotoAtVenue(member);
+  await waitFor(() => expect(photosOnDevice()).toEqual([]));
+});
+
+describe("a submitted claim's photo", () => {
+  /** While `status` is set, a proxy answers uploads with it. */
+  const proxy = { status: 0, uploads: 0 };
+  const { request } = axios;
+  beforeEach(() => {
+    proxy.uploads = 0;
+    jest.spyOn(axios, 'request').mockImplementation(async (config) => {
+      if (config.method !== 'PUT' || !proxy.status) return request(config);
+      proxy.uploads += 1;
+      return { status: proxy.status, headers: {} };
+    });
+  });
+  afterEach(() => jest.restoreAllMocks());
+
+  async function submitWhileProxySays(status: number) {
+    proxy.status = status;
+    await showCameraACheck();
+    const member = await venue.member();
+    await launchApp(member);
+    await photograph();
+    await press('Submit');
+    await screen.findByText('Your balance is now 410');
+    if (status) await waitFor(() => expect(proxy.uploads).toBeGreaterThan(0));
+    return member;
+  }
+
+  test('survives a restart, and goes by itself once the connection is back', async () => {
+    const member = await submitWhileProxySays(502);
+    await setOnline(false);
+    await restartApp();
+    await screen.findByTestId('balance');
+    expect(screen.queryByText(/Not submitted/)).toBeNull();
+    expect(photosOnDevice()).toEqual([expect.stringContaining('/documents/')]);
+
+    proxy.status = 0;
+    await setOnline(true);
+    await expectPhotoAtVenue(member);
+    await waitFor(() => expect(photosOnDevice()).toEqual([]));
+  });
+
+  test('is tried again after a pause', async () => {
+    const member = await submitWhileProxySays(429);
+    proxy.status = 0;
+    await expectPhotoAtVenue(member);
+  });
+
+  test('leaves the phone when it is refused', async () => {
+    await submitWhileProxySays(413);
+    await waitFor(() => expect(photosOnDevice()).toEqual([]));
+    await restartApp();
+    await screen.findByTestId('balance');
+    expect(proxy.uploads).toBe(1);
+  });
+
+  test('is erased at sign-out', async () => {
+    await submitWhileProxySays(502);
+    await restartApp('/account');
+    await press('Sign out');
+    await waitFor(() => expect(photosOnDevice()).toEqual([]));
+  });
+
+  test('is sent from memory when the phone has no room to keep it', async () => {
+    jest.spyOn(File.prototype, 'copy').mockImplementation(() => {
+      throw new Error('No space left');
+    });
+    await expectPhotoAtVenue(await submitWhileProxySays(0));
+  });
 });
 
 test('a sideways photo is turned, and a runner-up total is one tap away', async () => {
@@ -117,7 +189,8 @@ test('a scan cut off from the venue survives a restart, and is sent only when th
   await press('Submit');
   await press('Use $40.00');
   await screen.findByText('Your balance is now 410');
-  expect(photosOnDevice()).toEqual([]);
+  await expectPhotoAtVenue(member);
+  await waitFor(() => expect(photosOnDevice()).toEqual([]));
 });
 
 test.each([

@@ -1,4 +1,5 @@
 import { Stack } from 'expo-router';
+import { PhotoUploads } from '@/components/claim/PhotoUploads';
 import { NotificationEffects } from '@/components/notification/NotificationEffects';
 import { Spinner } from '@/components/ui/spinner';
 import { useAppSelector } from '@/hooks/useStore';
@@ -18,6 +19,7 @@ export default function MemberLayout() {
         <Stack.Screen name="(tabs)" />
       </Stack>
       <NotificationEffects />
+      <PhotoUploads />
     </>
   );
 }
