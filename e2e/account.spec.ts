@@ -61,6 +61,26 @@ test('acceptance 1: a sign-up with a valid code records a referral that is not y
   expect(await referrer.me()).toMatchObject({ balance: 50, referralsThisYear: 1 });
 });
 
+for (const [opener, label] of [
+  ['Create an account', 'Name'],
+  ['Forgot password?', 'Reset code'],
+] as const) {
+  test(`Back from "${opener}" asks only if something was typed`, async ({ open }) => {
+    const page = await open(null);
+    await button(page, opener).click();
+    await button(page, 'Back').click();
+    await button(page, opener).click();
+    await field(page, label).fill('ADA');
+    await button(page, 'Back').click();
+    await screenshot(page, `account-leaving-${label}`);
+    await button(page, 'Keep editing').click();
+    await expect(field(page, label)).toHaveValue('ADA');
+    await button(page, 'Back').click();
+    await button(page, 'Leave').click();
+    await expect(heading(page, 'Sign in')).toBeVisible();
+  });
+}
+
 test("acceptance 9: a sixth referee's first receipt adds no referral points", async ({
   venue,
   open,

@@ -21,7 +21,7 @@ const sheetAnswers = (user: string, fullName = {}) =>
   }));
 
 async function continueWithApple() {
-  const button = await waitFor(() => screen.UNSAFE_getByType('AppleButton' as never));
+  const button = await waitFor(() => screen.UNSAFE_getAllByType('AppleButton' as never).at(-1)!);
   await act(async () => void fireEvent(button, 'buttonPress'));
 }
 
@@ -83,4 +83,19 @@ test('closing the sheet says nothing, and its failure says so', async () => {
   await continueWithApple();
   await waitFor(() => expect(appleSheet.show).toHaveBeenCalledTimes(2));
   expect(screen.queryByText(/did not finish/)).toBeNull();
+});
+
+test('a half-filled sign-up form does not hold back a member who signs in with Apple', async () => {
+  sheetAnswers('di', { givenName: 'Di' });
+  await launchApp(null);
+  await continueWithApple();
+  await giveBirthday();
+  await press('Join');
+  await openAccount();
+  await press('Sign out');
+
+  await press('Create an account');
+  await type('Name', 'D');
+  await continueWithApple();
+  await openAccount();
 });

@@ -13,6 +13,7 @@ import { ClaimFields } from '@/components/claim/ClaimFields';
 import { goBack, Screen } from '@/components/layout/Screen';
 import { ConfirmDialog } from '@/components/shared/ConfirmDialog';
 import { FormError } from '@/components/shared/fields';
+import { LeaveGuard } from '@/components/shared/LeaveGuard';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
@@ -21,7 +22,6 @@ import { useDraftKeeping } from '@/hooks/useDraftKeeping';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { submitWith, useSchemaForm } from '@/hooks/useSchemaForm';
 import type { Scan } from '@/services/receipt-scan';
-import { LeaveGuard } from './LeaveGuard';
 import { OutlinedPhoto } from './OutlinedPhoto';
 import { ScanNotice } from './ScanNotice';
 
@@ -114,7 +114,10 @@ export function ConfirmReceipt(props: ConfirmReceiptProps) {
       <Card className="gap-4">
         <ClaimFields form={form} reading={reading} focusesEmpty onSubmit={submit} />
       </Card>
-      <LeaveGuard isActive={isDirty && !draft.isKept && !isSubmitting && !draft.claimId} />
+      <LeaveGuard
+        title="Leave this receipt?"
+        isActive={isDirty && !draft.isKept && !isSubmitting && !draft.claimId}
+      />
       <ConfirmDialog
         isOpen={isAskingToRetake}
         title="Start again?"

@@ -3,6 +3,7 @@ import { passwordResetSchema } from '@loyalty/domain/api/auth';
 import { CodeField, EmailField, NewPasswordField } from '@/components/auth/credential-fields';
 import { Screen } from '@/components/layout/Screen';
 import { FormError } from '@/components/shared/fields';
+import { LeaveGuard } from '@/components/shared/LeaveGuard';
 import { Notice } from '@/components/shared/Notice';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
@@ -12,6 +13,7 @@ import { useResetPasswordMutation } from '@/services/account';
 export default function ForgotPasswordScreen() {
   const [resetPassword] = useResetPasswordMutation();
   const form = useSchemaForm(passwordResetSchema, { email: '', code: '', password: '' });
+  const { isDirty, isSubmitting } = form.formState;
   const submit = submitWith(form, (body) => resetPassword({ body }).unwrap());
 
   return (
@@ -42,13 +44,9 @@ export default function ForgotPasswordScreen() {
           onSubmitEditing={submit}
         />
         <FormError control={form.control} />
-        <Button
-          label="Save and sign in"
-          needsNetwork
-          isLoading={form.formState.isSubmitting}
-          onPress={submit}
-        />
+        <Button label="Save and sign in" needsNetwork isLoading={isSubmitting} onPress={submit} />
       </Card>
+      <LeaveGuard title="Leave without a new password?" isActive={isDirty && !isSubmitting} />
     </Screen>
   );
 }

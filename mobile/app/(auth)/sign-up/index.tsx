@@ -5,6 +5,7 @@ import { BIRTHDAY_HINT } from '@/components/auth/hints';
 import { ReferralCodeField } from '@/components/auth/ReferralCodeField';
 import { Screen } from '@/components/layout/Screen';
 import { BirthdayField, FormError, TextField } from '@/components/shared/fields';
+import { LeaveGuard } from '@/components/shared/LeaveGuard';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { submitWith, useSchemaForm } from '@/hooks/useSchemaForm';
@@ -19,6 +20,7 @@ export default function SignUpScreen() {
     birthday: {},
     referralCode: '',
   });
+  const { isDirty, isSubmitting } = form.formState;
   const submit = submitWith(form, (body) => signUp({ body }).unwrap());
 
   return (
@@ -27,12 +29,7 @@ export default function SignUpScreen() {
       footer={
         <>
           <FormError control={form.control} />
-          <Button
-            label="Create account"
-            needsNetwork
-            isLoading={form.formState.isSubmitting}
-            onPress={submit}
-          />
+          <Button label="Create account" needsNetwork isLoading={isSubmitting} onPress={submit} />
         </>
       }
     >
@@ -62,6 +59,7 @@ export default function SignUpScreen() {
           onSubmitEditing={submit}
         />
       </Card>
+      <LeaveGuard title="Leave without an account?" isActive={isDirty && !isSubmitting} />
     </Screen>
   );
 }

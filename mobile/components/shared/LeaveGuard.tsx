@@ -1,17 +1,22 @@
 import { usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useNavigation } from 'expo-router';
 import { useState } from 'react';
-import { ConfirmDialog } from '@/components/shared/ConfirmDialog';
+import { ConfirmDialog } from './ConfirmDialog';
+
+interface LeaveGuardProps {
+  isActive: boolean;
+  title: string;
+}
 
 /** Asks before the back arrow, gesture or button throws away what was typed. */
-export function LeaveGuard({ isActive }: { isActive: boolean }) {
+export function LeaveGuard({ isActive, title }: LeaveGuardProps) {
   const navigation = useNavigation();
   const [leaving, setLeaving] = useState<NavigationAction>();
   usePreventRemove(isActive, ({ data }) => setLeaving(data.action));
   return (
     <ConfirmDialog
       isOpen={!!leaving}
-      title="Leave this receipt?"
+      title={title}
       message="It has not been submitted, and what you typed will be lost."
       cancelLabel="Keep editing"
       confirmLabel="Leave"
