@@ -1,3 +1,4 @@
+import { addEvent, book, mark } from '../server/test/support/outings';
 import { button, expect, expectAccessible, heading, screenshot, tab, test, text } from './support';
 
 test('Home shows the balance, tier, multiplier and progress', async ({ venue, open }) => {
@@ -102,4 +103,32 @@ test('staff and managers get their own tools, and no more', async ({ venue, open
   await expect(button(page, /^Reward ladder/)).toBeVisible();
   await screenshot(page, 'manage');
   await expectAccessible(page);
+});
+
+test('a cancelled booking and a deleted event show on Home, until their time has passed', async ({
+  venue,
+  open,
+}) => {
+  const [manager, member] = [await venue.member({ role: 'manager' }), await venue.member()];
+  const event = await addEvent(manager, { title: 'An evening of Loire whites with the winemaker' });
+  await member.post(`/events/${event.id}/rsvp`);
+  const { body: booking } = await book(member, '2027-03-04T18:00');
+  const page = await open(member);
+  await expect(text(page, 'Going')).toBeVisible();
+
+  await mark(manager, booking, 'cancelled');
+  await manager.delete(`/manage/events/${event.id}`);
+  const notices = text(page, /Cancelled by the venue/);
+  await tab(page, 'Events').click();
+  await expect(notices.first()).toBeVisible();
+  await screenshot(page, 'events-cancelled');
+  await tab(page, 'Home').click();
+  await expect(button(page, /^Dismiss/)).toHaveCount(2);
+  await screenshot(page, 'home-cancelled');
+  await expectAccessible(page);
+
+  await venue.setClock('2027-03-05T20:00:00Z');
+  await page.reload();
+  await expect(button(page, /^Dismiss/)).toHaveText(['Dismiss']);
+  await expect(text(page, event.title)).toBeVisible();
 });

@@ -1,5 +1,27 @@
-import { eventRoutes } from '@loyalty/domain/api/event';
-import { api, mutation, query } from './api';
+import { eventRoutes, type VenueEvent } from '@loyalty/domain/api/event';
+import type { RootState } from '@/store';
+import { eventsCancelled } from '@/store/cancellations';
+import { answerOf, api, mutation, query, type Lifecycle } from './api';
+
+type Calendar = { items: VenueEvent[] };
+
+/** An event that leaves the calendar before its end was deleted. */
+async function noteCancellations(
+  _: unknown,
+  lifecycle: Lifecycle<Calendar> & {
+    getCacheEntry: () => { data?: Calendar };
+    getState: () => unknown;
+  },
+): Promise<void> {
+  const going = lifecycle.getCacheEntry().data?.items.filter(({ isGoing }) => isGoing) ?? [];
+  const answer = await answerOf(lifecycle);
+  if (!answer) return;
+  const now = Date.now() + (lifecycle.getState() as RootState).clock.skewMs;
+  const cancelled = going.filter(
+    ({ id, endsAt }) => Date.parse(endsAt) > now && !answer.items.some((event) => event.id === id),
+  );
+  if (cancelled.length > 0) lifecycle.dispatch(eventsCancelled(cancelled));
+}
 
 const CHANGES_EVENTS = { invalidatesTags: ['Event'] } as const;
 
@@ -9,6 +31,7 @@ export const eventApi = api.enhanceEndpoints({ addTagTypes: ['Event'] }).injectE
     events: query(build, eventRoutes.list, {
       providesTags: ['Event', 'Member'],
       keepOffline: true,
+      onQueryStarted: noteCancellations,
     }),
     rsvp: mutation(build, eventRoutes.rsvp, CHANGES_EVENTS),
     cancelRsvp: mutation(build, eventRoutes.cancelRsvp, CHANGES_EVENTS),

@@ -3,6 +3,7 @@ import { persistStore } from 'redux-persist';
 import { api } from '@/services/api';
 import { readToken, writeToken } from '@/services/token-storage';
 import { venueApi } from '@/services/venue';
+import { cancellationsSlice } from './cancellations';
 import { clockSlice, venueClockRead } from './clock';
 import { connectionSlice } from './connection';
 import { watchDevice } from './device-events';
@@ -17,6 +18,7 @@ const createReducer = () =>
     session: sessionSlice.reducer,
     connection: connectionSlice.reducer,
     clock: persisted('clock', clockSlice.reducer),
+    cancellations: persisted('cancellations', resetAtSignOut(cancellationsSlice.reducer)),
     drafts: persisted('drafts', resetAtSignOut(draftsSlice.reducer)),
     preferences: persisted('preferences', resetAtSignOut(preferencesSlice.reducer)),
     api: persistedApiReducer(),

@@ -2,7 +2,7 @@ import { HOUR_MS } from '@loyalty/domain/calendar';
 import { AlarmType, EventType } from '@notifee/react-native';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { DeviceEventEmitter, Platform, Share } from 'react-native';
-import { addEvent } from '../../server/test/support/outings';
+import { addEvent, mark } from '../../server/test/support/outings';
 import { launchApp, press, restartApp, serveVenue, setOnline, venue } from './support/app';
 import { notifications } from './support/notifications';
 
@@ -82,6 +82,31 @@ test("an event's notifications follow the tier, the RSVP and its deletion", asyn
   await manager.delete(`/manage/events/${event.id}`);
   await refresh();
   await expectScheduled();
+});
+
+test('what the venue cancels while the app is closed is on Home until dismissed, with no reminder', async () => {
+  notifications.isAllowed = true;
+  const [manager, member] = [await venue.member({ role: 'manager' }), await venue.member()];
+  const [going, ignored] = [await addEvent(manager), await addEvent(manager, { title: 'Quiz' })];
+  await member.post(`/events/${going.id}/rsvp`);
+  const { body: booking } = await member.post('/bookings', { bay: 3, startsAt: STARTS_AT });
+  await launchApp(member);
+  await expectScheduled('Bay 3 at 6:00 pm', 'Jazz trio');
+
+  await setOnline(false);
+  await mark(manager, booking, 'cancelled');
+  for (const { id } of [going, ignored]) await manager.delete(`/manage/events/${id}`);
+  await restartApp();
+  await setOnline(true);
+  await screen.findByRole('button', { name: 'Dismiss Jazz trio' });
+  await press('Dismiss Golf bay 3');
+  await expectScheduled();
+
+  await restartApp();
+  await screen.findByRole('button', { name: 'Dismiss Jazz trio' });
+  expect(screen.getAllByText(/Cancelled by the venue/)).toHaveLength(1);
+  await press('Dismiss Jazz trio');
+  expect(screen.queryByText(/Cancelled by the venue/)).toBeNull();
 });
 
 test('a tap that starts the app opens its screen, with Home behind it', async () => {

@@ -1,6 +1,6 @@
 import type { BayBooking } from '@loyalty/domain/api/booking';
 import type { BookingStatus } from '@loyalty/domain/bays';
-import { formatDayAndTime } from '@loyalty/domain/calendar';
+import { formatDayAndTime, MINUTE_MS } from '@loyalty/domain/calendar';
 import type { PartyStatus } from '@loyalty/domain/parties';
 import type { Tone } from '@/components/ui/card';
 
@@ -22,3 +22,6 @@ export const withTimes = (booking: BayBooking) => ({
   ...booking,
   startsAt: Date.parse(booking.startsAt),
 });
+
+export const bookingEndsAt = ({ startsAt, durationMin }: BayBooking) =>
+  Date.parse(startsAt) + durationMin * MINUTE_MS;

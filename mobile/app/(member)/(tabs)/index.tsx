@@ -4,6 +4,7 @@ import { UpcomingEvents } from '@/components/event/UpcomingEvents';
 import { Screen } from '@/components/layout/Screen';
 import { RecentPoints } from '@/components/ledger/RecentPoints';
 import { BalanceCard } from '@/components/member/BalanceCard';
+import { CancelledBookings, CancelledEvents } from '@/components/member/Cancellations';
 import { StaffShortcuts } from '@/components/member/StaffShortcuts';
 import { NextRewardCard } from '@/components/reward/NextRewardCard';
 import { OpenCodes } from '@/components/reward/OpenCodes';
@@ -33,6 +34,8 @@ export default function HomeScreen() {
         needsNetwork
         onPress={() => router.navigate('/scan')}
       />
+      <CancelledBookings />
+      <CancelledEvents />
       <OpenCodes />
       <OpenClaims />
       <NextRewardCard />

@@ -7,6 +7,7 @@ import { EventRow } from '@/components/event/EventRow';
 import { NO_EVENTS } from '@/components/event/UpcomingEvents';
 import { Screen } from '@/components/layout/Screen';
 import { SectionTitle } from '@/components/layout/SectionTitle';
+import { CancelledEvents } from '@/components/member/Cancellations';
 import { QueryState } from '@/components/shared/QueryState';
 import { useVenueClock } from '@/hooks/useClock';
 import { useUpcomingEvents } from '@/hooks/useUpcomingEvents';
@@ -35,6 +36,7 @@ export default function EventsScreen() {
       title="Events"
       action={{ label: 'Private party', onPress: () => router.navigate('/party') }}
     >
+      <CancelledEvents />
       <EventCalendar
         events={events}
         month={month}

@@ -9,7 +9,7 @@ import {
 import { MINUTE_MS } from '@loyalty/domain/calendar';
 import { formatPrice } from '@loyalty/domain/money';
 import { BayPicker } from '@/components/booking/BayPicker';
-import { withTimes } from '@/components/booking/booking-wording';
+import { bookingEndsAt, withTimes } from '@/components/booking/booking-wording';
 import { BookingRow } from '@/components/booking/BookingRow';
 import { CardRow } from '@/components/layout/CardRow';
 import { Screen } from '@/components/layout/Screen';
@@ -22,8 +22,7 @@ export default function GolfScreen() {
   const bookings = useBookingsQuery();
   const now = useServerNow(MINUTE_MS);
   const items = bookings.data?.items ?? [];
-  const hasEnded = ({ startsAt, durationMin }: BayBooking) =>
-    Date.parse(startsAt) + durationMin * MINUTE_MS <= now;
+  const hasEnded = (booking: BayBooking) => bookingEndsAt(booking) <= now;
   const upcoming = items.filter((booking) => !hasEnded(booking));
   const past = items.filter(hasEnded).reverse();
   const held = upcoming.filter((booking) => countsTowardLimit(withTimes(booking), now));
