@@ -61,6 +61,7 @@ test('a pending claim is polled, and turns to Credited with its new tier', async
   await typeReceipt(page, '7', '$260');
   await expect(text(page, /This check is still open/)).toBeVisible();
   await screenshot(page, 'claim-pending');
+  await expectAccessible(page);
 
   await venue.ringUp({ ...check, status: 'closed' });
   await page.clock.fastForward(30_000);

@@ -45,6 +45,7 @@ test('a guesser lands on the held list, and sees the rejection', async ({
   const { claim } = await heldClaim(venue, guesser, { number: '42', totalCents: 31_280 });
   const phone = await open(guesser, `/claim/${claim.id}`, await newPhone());
   await expect(text(phone, /A manager will confirm this receipt/)).toBeVisible();
+  await expectAccessible(phone);
 
   await desk.reload();
   await button(desk, /Check #42.*Held/s).click();
@@ -69,6 +70,11 @@ test('a guesser lands on the held list, and sees the rejection', async ({
   await phone.reload();
   await expect(text(phone, 'A manager could not confirm this receipt.')).toBeVisible();
   expect((await guesser.me()).balance).toBe(0);
+
+  const { body: next } = await (await venue.member()).claim({ number: '42', totalCents: 31_280 });
+  await open(manager, `/manage/claims/${next.id}`);
+  await expect(text(desk, /^A manager has rejected another claim on this check/)).toBeVisible();
+  await look(desk, 'held-again');
 });
 
 test('a refund becomes a reversal, which stops at zero', async ({ venue, open, context }) => {
