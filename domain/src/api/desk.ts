@@ -220,7 +220,7 @@ export const deskRoutes = {
   checks: route({
     ...reading,
     path: '/manage/checks',
-    summary: 'The latest checks to arrive, or those with a number, latest day first',
+    summary: 'Every check, or those with a number, latest first',
     query: pageQuery.extend({ number: optionalText(MAX_SEARCH).optional() }),
     response: pageOf(deskCheckSchema),
   }),

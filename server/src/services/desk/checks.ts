@@ -4,38 +4,25 @@ import type { PageQuery } from '@loyalty/domain/api/fields';
 import { canonicalCheckNumber } from '@loyalty/domain/check-number';
 import type { Context } from '../../context';
 import { pageNewestFirst } from '../../database/page';
-import type { Sql } from '../../database/types';
 import { checksWithClaimant } from '../claim-facts';
 import { claimsOnCheck } from './cases';
 import { asRead, loadCheck, presentChecks, presentClaims } from './views';
 
-/** A file can bring old checks late, so these go by day rather than by id. The cursor holds both. */
-async function pageWithNumber(sql: Sql, number: string, { cursor, limit }: PageQuery) {
-  let query = checksWithClaimant(sql).where('number', '=', canonicalCheckNumber(number));
-  if (cursor) {
-    const [day = '', id = ''] = cursor.split('_');
-    query = query.where((eb) => eb(eb.refTuple('businessDay', 'id'), '<', eb.tuple(day, id)));
-  }
-  const rows = await query
-    .orderBy('businessDay', 'desc')
-    .orderBy('id', 'desc')
-    .limit(limit + 1)
-    .execute();
-  const last = rows.length > limit ? rows[limit - 1] : undefined;
-  return {
-    items: rows.slice(0, limit),
-    nextCursor: last ? `${last.businessDay}_${last.id}` : null,
-  };
-}
-
+/** A file can bring old checks late, so the order is not that of ids. Each has its own index. */
 export async function findChecks(
   ctx: Context,
-  { number, ...page }: PageQuery & { number?: string },
+  { number, cursor, limit }: PageQuery & { number?: string },
 ) {
-  const found = number
-    ? await pageWithNumber(ctx.db.read, number, page)
-    : await pageNewestFirst(checksWithClaimant(ctx.db.read), page, asRead);
-  return { ...found, items: await presentChecks(ctx, found.items) };
+  const sql = ctx.db.read;
+  const when = number ? 'businessDay' : 'openedAt';
+  let query = checksWithClaimant(sql);
+  if (number) query = query.where('number', '=', canonicalCheckNumber(number));
+  if (cursor) {
+    const last = sql.selectFrom('checks').select(when).where('id', '=', cursor).$asScalar();
+    query = query.where((eb) => eb(eb.refTuple(when, 'id'), '<', eb.tuple(last, cursor)));
+  }
+  const page = await pageNewestFirst(query.orderBy(when, 'desc'), { limit }, asRead);
+  return { ...page, items: await presentChecks(ctx, page.items) };
 }
 
 export async function getCheck(ctx: Context, { checkId }: { checkId: string }) {
