@@ -133,9 +133,12 @@ test('a dispute shows the photo beside the record, and the check moves', async (
   await heldClaim(venue, await venue.member({ name: LONG_NAME }));
   const partly = await creditedClaim(venue, await venue.member({ name: 'Sample Diner' }));
   await venue.ringUp({ ...partly.check, refundedCents: 1500 });
+  const voided = await creditedClaim(venue, await venue.member(), { number: '9', totalCents: 100 });
+  await venue.ringUp({ ...voided.check, status: 'voided' });
 
   const page = await open(await venue.member({ role: 'manager' }), '/manage/claims');
   await expect(text(page, 'Disputed')).toBeVisible();
+  await expect(button(page, /Check #9.*Voided/s)).toBeVisible();
   await look(page, 'claims');
   await button(page, /Refunded/).click();
   await expect(button(page, 'Reverse that part')).toBeVisible();

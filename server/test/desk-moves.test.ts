@@ -47,7 +47,9 @@ describe('moving a check', () => {
 
     await venue.advance(MINUTE_MS);
     await venue.ringUp({ ...check, status: 'voided' });
-    expect(await desk.reviews()).toMatchObject([{ member: { id: owner.id }, review: 'refunded' }]);
+    expect(await desk.reviews()).toMatchObject([
+      { member: { id: owner.id }, review: 'refunded', isVoided: true },
+    ]);
   });
 
   test("uses none of the owner's five claims a day", async () => {

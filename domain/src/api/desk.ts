@@ -58,6 +58,8 @@ export type DeskMember = z.infer<typeof deskMemberSchema>;
 export const deskClaimSchema = claimSchema.extend({
   member: deskMemberSchema,
   review: z.enum(REVIEWS).nullable(),
+  /** Its review is `refunded`, and for a void rather than a refund. */
+  isVoided: z.boolean(),
   checkId: z.string().nullable(),
   /** What it holds now. */
   points: z.int(),

@@ -20,7 +20,7 @@ interface DeskClaimRowProps {
 export function DeskClaimRow({ claim, within }: DeskClaimRowProps) {
   const { member, review } = claim;
   const { label, tone } = review
-    ? { label: REVIEW_LOOKS[review].label, tone: 'warning' as const }
+    ? { label: claim.isVoided ? 'Voided' : REVIEW_LOOKS[review].label, tone: 'warning' as const }
     : statusLookOf(claim);
   return (
     <CardRow

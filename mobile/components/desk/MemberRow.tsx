@@ -2,9 +2,11 @@ import type { DeskMember } from '@loyalty/domain/api/desk';
 import type { Role } from '@loyalty/domain/roles';
 import { TIER_NAMES } from '@loyalty/domain/tiers';
 import { router } from 'expo-router';
+import { View } from 'react-native';
 import { CardRow } from '@/components/layout/CardRow';
 import { PointsPill } from '@/components/shared/PointsPill';
 import { StatusPill } from '@/components/shared/StatusPill';
+import { Text } from '@/components/ui/text';
 import { SearchBox } from './SearchBox';
 
 /** Staff who collect guests' receipts are the usual abuse, so their accounts are always marked. */
@@ -27,7 +29,14 @@ export function MemberRow({ member, subtitle, onPress }: MemberRowProps) {
     <CardRow
       title={member.name}
       subtitle={subtitle ?? [TIER_NAMES[member.tier], member.email].filter(Boolean).join(' · ')}
-      trailing={<PointsPill points={member.balance} kind="amount" />}
+      trailing={
+        <View className="items-center gap-0.5">
+          <PointsPill points={member.balance} kind="amount" />
+          <Text size="xs" tone="muted">
+            Balance
+          </Text>
+        </View>
+      }
       onPress={onPress ?? (() => openMember(member.id))}
     >
       <StaffMark role={member.role} className="mt-1" />

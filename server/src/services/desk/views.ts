@@ -44,13 +44,24 @@ export async function loadCheck(sql: Sql, id: string): Promise<ClaimedCheck> {
 export const pointsHeldBy = (claim: ClaimRow): number =>
   claim.reversedAt === null ? (claim.points ?? 0) : 0;
 
+async function voidedAfterCredit(sql: Sql, claims: ClaimRow[]): Promise<string[]> {
+  const checkIds = claims
+    .filter(({ review }) => review === 'refunded')
+    .map(({ checkId }) => checkId);
+  if (checkIds.length === 0) return [];
+  const voided = sql.selectFrom('checks').select('id').where('status', '=', 'voided');
+  return (await voided.where('id', 'in', checkIds).execute()).map(({ id }) => id);
+}
+
 export async function presentClaims(ctx: Context, claims: ClaimRow[]): Promise<DeskClaim[]> {
   const memberIds = claims.map((claim) => claim.memberId);
   const memberOf = await loadMembers(ctx.db.read, memberIds);
+  const voidedIds = await voidedAfterCredit(ctx.db.read, claims);
   return claims.map((claim) => ({
     ...presentClaim(ctx, claim),
     member: memberOf(claim.memberId),
     review: claim.review,
+    isVoided: claim.review === 'refunded' && voidedIds.some((id) => id === claim.checkId),
     checkId: claim.checkId,
     points: pointsHeldBy(claim),
   }));
