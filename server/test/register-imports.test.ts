@@ -151,6 +151,38 @@ describe('one check by several ways', () => {
     expect(await numbered('11')).toMatchObject([{ businessDay: '2027-03-02' }]);
   });
 
+  describe.each([
+    ['a plain file', (closedAt: string) => plain(`11,${closedAt},48.20`)],
+    ['Order Details', (opened: string) => `Order #,Opened,Amount,Tax\n11,${opened},44.50,3.70`],
+  ])('in %s that is saved with and without times', (_, file) => {
+    test.each([
+      ['2027-03-02', '2027-03-02 01:30'],
+      ['2027-03-02 01:30', '2027-03-02'],
+    ])('is one check from %s and %s, and frees its number for that evening', async (...saved) => {
+      const { load, claim, numbered } = await setUp();
+      const outcomes = [];
+      for (const when of [...saved, ...saved]) {
+        await load(file(when));
+        outcomes.push((await claim('11', 4820, '2027-03-02')).status);
+      }
+      expect(outcomes).toEqual(['credited', 'rejected', 'rejected', 'rejected']);
+      await load(file('2027-03-02 19:05'));
+      expect(await numbered('11')).toMatchObject([
+        { businessDay: '2027-03-01' },
+        { businessDay: '2027-03-02' },
+      ]);
+    });
+  });
+
+  test("is not overwritten by the next day's check when it closed past 4 am", async () => {
+    const { load, numbered } = await setUp();
+    await load(
+      'check number,opened at,closed at,total\n11,2027-03-01 23:00,2027-03-02 04:30,48.20',
+    );
+    await load(plain('11,2027-03-02 19:05,9.00'));
+    expect(await numbered('11')).toMatchObject([{ totalCents: 4820 }, { totalCents: 900 }]);
+  });
+
   test('is paired with its own row where a number came twice that day', async () => {
     const { venue, load, numbered } = await setUp();
     await sendToast(venue, toastNotice());
@@ -227,6 +259,55 @@ describe('a later export', () => {
       ...['closed 1000', 'voided 1000', 'voided 1000'],
       ...['closed 1200', 'closed 1200', 'closed 1200'],
     ]);
+  });
+
+  describe("of a Toast check's payments", () => {
+    const file = (...rows: string[]) =>
+      ['Check Id,Check #,Payment Id,Paid Date,Amount,Status,Refund Amount']
+        .concat(rows.map((row) => `c,5,${row}`))
+        .join('\n');
+    const deposit = 'p1,2/26/27 1:00 PM,100.00,CAPTURED,';
+    const balance = 'p2,3/2/27 7:00 PM,48.20,CAPTURED,';
+
+    async function totalsAfter(...files: string[]) {
+      const { load, numbered } = await setUp();
+      const totals = [];
+      for (const text of files) {
+        await load(text);
+        totals.push(...(await numbered('5')).map((c) => c.totalCents - c.refundedCents));
+      }
+      return totals;
+    }
+
+    test('adds to those of other days, in any order and however often', async () => {
+      const [first, second, both] = [file(deposit), file(balance), file(deposit, balance)];
+      expect(await totalsAfter(first, second, first, both)).toEqual([
+        10_000, 14_820, 14_820, 14_820,
+      ]);
+      expect(await totalsAfter(second, first, second)).toEqual([4820, 14_820, 14_820]);
+    });
+
+    test('voids or refunds one of them for good', async () => {
+      const both = file(deposit, balance);
+      const voided = file(deposit.replace('CAPTURED', 'VOIDED'));
+      expect(await totalsAfter(both, voided, both)).toEqual([14_820, 4820, 4820]);
+      const refunded = await totalsAfter(file(`${deposit}10.00`), file(`${balance}5.00`), both);
+      expect(refunded).toEqual([9000, 13_320, 13_320]);
+    });
+
+    test('drops one that was moved to another check, and no other', async () => {
+      const another = 'p3,3/2/27 8:00 PM,40.00,CAPTURED,';
+      expect(await totalsAfter(file(deposit, balance), file(another))).toEqual([14_820, 14_000]);
+      expect(await totalsAfter(file(balance, another), file(balance))).toEqual([8820, 8820]);
+    });
+
+    test('never counts one twice for another date or a missing id', async () => {
+      const misdated = file(balance.replace('3/2/27', '2/3/27'));
+      const withoutId = file(balance.replace('p2', ''));
+      expect(await totalsAfter(misdated, file(balance), withoutId, file(balance))).toEqual(
+        Array(4).fill(4820),
+      );
+    });
   });
 
   test("adds up Square's refunds across files, in any order", async () => {

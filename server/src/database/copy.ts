@@ -1,7 +1,8 @@
 // Copying every row from one engine to the other. It reads the schema, so it needs no list of tables.
 import { sql } from 'kysely';
 import { SetupError } from '../errors';
-import type { Database, Engine, Sql } from './types';
+import { insertRows } from './insert-rows';
+import type { Database, Engine, Sql, Tables } from './types';
 
 type Row = Record<string, unknown>;
 
@@ -74,17 +75,6 @@ const DEFER_REFERENCES: Record<Engine, (tx: Sql, fill: () => Promise<void>) => P
 const hasRows = async (db: Sql, table: string) =>
   (await sql`select 1 from ${sql.id(table)} limit 1`.execute(db)).rows.length > 0;
 
-/** Builds the statement once for each batch size, since building costs more than running it. */
-function batchInserter(tx: Sql, table: string) {
-  const into = tx.withTables<Record<string, Row>>().insertInto(table);
-  const texts = new Map<number, string>();
-  return (rows: Row[]) => {
-    const text = texts.get(rows.length) ?? into.values(rows).compile().sql;
-    texts.set(rows.length, text);
-    return tx.run({ sql: text, parameters: rows.flatMap(Object.values) });
-  };
-}
-
 /** Copies one snapshot of `from` into the empty venue `to`, in one commit. Returns the row count. */
 export function copyDatabase(from: Database, to: Database): Promise<number> {
   const isFromSqlite = from.engine === 'sqlite';
@@ -101,9 +91,8 @@ export function copyDatabase(from: Database, to: Database): Promise<number> {
       for (const table of tables) {
         // A new venue starts with default tiers, rewards and hours.
         if (await hasRows(tx, table.name)) await sql`delete from ${sql.id(table.name)}`.execute(tx);
-        const insert = batchInserter(tx, table.name);
         for await (const rows of batches(source, table)) {
-          await insert(rows);
+          await insertRows(tx, table.name as keyof Tables, rows as never[]);
           copied += rows.length;
         }
       }

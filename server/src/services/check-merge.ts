@@ -50,8 +50,12 @@ export function factsOf(time: VenueTime, check: CheckRecord, source: CheckSource
   };
 }
 
+/** A file that gives a date without a time puts the check at noon. */
+export const isUntimed = (time: VenueTime, { source, closedAt }: Facts): boolean =>
+  isFileSource(source) && closedAt !== null && time.local(closedAt).endsWith('T12:00');
+
 /** Whether the incoming record is the better account of the check. */
-function supersedes(incoming: Facts, stored: Facts): boolean {
+function supersedes(time: VenueTime, incoming: Facts, stored: Facts): boolean {
   const isFile = isFileSource(incoming.source);
   const isSameSource = incoming.source === stored.source;
   const step = PROGRESS.indexOf(incoming.status) - PROGRESS.indexOf(stored.status);
@@ -66,17 +70,21 @@ function supersedes(incoming: Facts, stored: Facts): boolean {
   }
 
   const lead = incoming.updatedAt - stored.updatedAt;
+  const isSameSale = step === 0 && incoming.totalCents === stored.totalCents;
+  if (isSameSale && lead !== 0 && isUntimed(time, incoming) !== isUntimed(time, stored)) {
+    return isUntimed(time, stored);
+  }
   const isRough = !isSameSource && (isFile || isFileSource(stored.source));
   if (Math.abs(lead) > (isRough ? FILE_PRECISION_MS : 0)) return lead > 0;
   // Records of one moment may arrive in any order.
   return step === 0 ? isSameSource || !isFile : step > 0;
 }
 
-export function mergeFacts(stored: Facts, incoming: Facts): Facts {
+export function mergeFacts(time: VenueTime, stored: Facts, incoming: Facts): Facts {
   // A refund is never undone, and not every source knows of one.
   const refundedCents = Math.max(stored.refundedCents, incoming.refundedCents);
 
-  if (supersedes(incoming, stored)) {
+  if (supersedes(time, incoming, stored)) {
     const opening = stored.openedAt < incoming.openedAt ? stored : incoming;
     const isSameTotal = stored.totalCents === incoming.totalCents;
     return {

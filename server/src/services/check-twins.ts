@@ -1,13 +1,16 @@
-// Recognising a check that another source has already told us of.
+// Recognising a check that we have already been told of, without the help of an id.
 import { addDays } from '@loyalty/domain/calendar';
 import { isFileSource } from '@loyalty/domain/check-sources';
 import type { CheckRow } from '../database/tables/claims';
 import type { Sql } from '../database/types';
-import { FILE_PRECISION_MS, type Facts } from './check-merge';
+import type { VenueTime } from '../venue-time';
+import { FILE_PRECISION_MS, isUntimed, type Facts } from './check-merge';
 
 export interface Arrival {
   externalId: string;
   facts: Facts;
+  /** As JSON. */
+  payments: string | null;
 }
 
 type Likeness = (stored: CheckRow, facts: Facts, hasSameId: boolean) => boolean;
@@ -23,22 +26,21 @@ const areTwoSales = (a: Facts, b: Facts) =>
   !closedTogether(a, b);
 
 /** Surest first, so that a vague match never takes a check that another record fits exactly. */
-const LIKENESSES: Likeness[] = [
+const likenesses = (time: VenueTime): Likeness[] => [
   (_stored, _facts, hasSameId) => hasSameId,
   // Some sources give no opening time, so a tab that ran past 4 am is known by its closing.
   (stored, facts) => stored.totalCents === facts.totalCents && closedTogether(stored, facts),
   (stored, facts) =>
     stored.businessDay === facts.businessDay && stored.totalCents === facts.totalCents,
-  (stored, facts) => stored.businessDay === facts.businessDay && !areTwoSales(stored, facts),
   // A file with dates but no times puts the small hours on the next day.
   (stored, facts) =>
-    stored.closedDay !== null &&
     stored.closedDay === facts.closedDay &&
     stored.totalCents === facts.totalCents &&
-    [stored, facts].some(({ source }) => source.startsWith('file:plain')),
+    (isUntimed(time, stored) || isUntimed(time, facts)),
+  (stored, facts) => stored.businessDay === facts.businessDay && !areTwoSales(stored, facts),
 ];
 
-async function loadCandidates(tx: Sql, arrivals: Arrival[], idSpace: string) {
+async function loadCandidates(tx: Sql, arrivals: Arrival[], idSpace?: string) {
   const days = [...new Set(arrivals.map(({ facts }) => facts.businessDay))].sort();
   const [first, last] = [days[0], days.at(-1)];
   if (!first || !last) return [];
@@ -47,16 +49,18 @@ async function loadCandidates(tx: Sql, arrivals: Arrival[], idSpace: string) {
     .selectAll()
     .where('number', 'in', [...new Set(arrivals.map(({ facts }) => facts.number))])
     .where((eb) => eb.between('businessDay', addDays(first, -1), addDays(last, 1)))
-    .where(
-      (eb) =>
-        // Not `not exists`, which PostgreSQL may answer by reading the whole table.
-        eb
-          .selectFrom('checkSources')
-          .select('checkId')
-          .whereRef('checkId', '=', 'checks.id')
-          .where('checkSources.source', '=', idSpace),
-      'is',
-      null,
+    .$if(idSpace !== undefined, (query) =>
+      query.where(
+        (eb) =>
+          // Not `not exists`, which PostgreSQL may answer by reading the whole table.
+          eb
+            .selectFrom('checkSources')
+            .select('checkId')
+            .whereRef('checkId', '=', 'checks.id')
+            .where('checkSources.source', '=', idSpace ?? ''),
+        'is',
+        null,
+      ),
     )
     .execute();
 }
@@ -66,9 +70,10 @@ async function loadCandidates(tx: Sql, arrivals: Arrival[], idSpace: string) {
  * knows under another id is never a twin. `links` are other sources' uses of the same ids.
  */
 export async function findTwins(
+  time: VenueTime,
   tx: Sql,
   arrivals: Arrival[],
-  idSpace: string,
+  idSpace: string | undefined,
   links: { externalId: string; id: string }[],
 ): Promise<Map<string, CheckRow>> {
   const twins = new Map<string, CheckRow>();
@@ -85,7 +90,7 @@ export async function findTwins(
   const searches = arrivals.map((arrival) => ({ ...arrival, near: nearby(arrival.facts) }));
   const linked = new Set(links.map(({ id, externalId }) => `${id} ${externalId}`));
 
-  for (const isLike of LIKENESSES) {
+  for (const isLike of likenesses(time)) {
     for (const { externalId, facts, near } of searches) {
       if (twins.has(externalId)) continue;
       const twin = near.find(

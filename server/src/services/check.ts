@@ -5,10 +5,14 @@ import type { CheckSource } from '@loyalty/domain/check-sources';
 import { keptCents } from '@loyalty/domain/verdict';
 import type { Context } from '../context';
 import { newId } from '../database/ids';
+import { insertRows } from '../database/insert-rows';
 import { pickColumns, prepared } from '../database/prepared';
 import type { CheckRow } from '../database/tables/claims';
 import type { Sql } from '../database/types';
-import { recordOf, type CheckRecord } from '../pos/record';
+import { mergePayments, sumPayments } from '../pos/payments';
+import { recordOf, type CheckRecord, type Payment } from '../pos/record';
+import type { VenueTime } from '../venue-time';
+import { idSpaceOf, loadByExternalIds, updatePayments, type Link } from './check-links';
 import { FACT_COLUMNS, factsOf, mergeFacts, type Facts } from './check-merge';
 import { findTwins, type Arrival } from './check-twins';
 import { followCheck } from './crediting';
@@ -21,9 +25,6 @@ export const isLiveSource = (source: string) => ['webhook', 'toast', 'square'].i
 /** In `state`: the time and the source of the latest arrival, with a space between. */
 export const LAST_ARRIVAL = 'lastCheckArrival';
 
-/** Ids are compared only within one source, but Square's notices and files use the same ones. */
-export const idSpaceOf = (source: CheckSource) => (source === 'file:square' ? 'square' : source);
-
 export type StoreCounts = Record<'added' | 'updated' | 'unchanged', number>;
 
 const WRITTEN_COLUMNS = [...FACT_COLUMNS, 'source', 'receivedAt'] as const;
@@ -32,26 +33,33 @@ const updateCheck = prepared((sql, check: CheckRow) =>
   sql.updateTable('checks').set(pickColumns(check, WRITTEN_COLUMNS)).where('id', '=', check.id),
 );
 
-/** The checks that any source knows by these ids. */
-export const loadByExternalIds = (sql: Sql, externalIds: string[]) =>
-  sql
-    .selectFrom('checkSources')
-    .innerJoin('checks', 'checks.id', 'checkId')
-    .selectAll('checks')
-    .select(['externalId', 'checkSources.source as idSpace'])
-    .where('externalId', 'in', externalIds)
-    .execute();
-
 const haveSameFacts = (a: Facts, b: Facts) =>
   FACT_COLUMNS.every((column) => a[column] === b[column]);
 
+function arrivalOf(time: VenueTime, shown: CheckRecord, source: CheckSource, kept?: string | null) {
+  const record =
+    shown.payments && kept
+      ? sumPayments(shown, mergePayments(time, JSON.parse(kept) as Payment[], shown.payments))
+      : shown;
+  return {
+    externalId: record.id,
+    facts: factsOf(time, record, source),
+    payments: record.payments ? JSON.stringify(record.payments) : null,
+  } satisfies Arrival;
+}
+
 /** Applies the arrivals in order, in memory. The checks that they change are by external id. */
-function applyArrivals(arrivals: Arrival[], stored: Map<string, CheckRow>, receivedAt: number) {
+function applyArrivals(
+  time: VenueTime,
+  arrivals: Arrival[],
+  stored: Map<string, CheckRow>,
+  receivedAt: number,
+) {
   const counts: StoreCounts = { added: 0, updated: 0, unchanged: 0 };
   const changed = new Map<string, CheckRow>();
   for (const { externalId, facts } of arrivals) {
     const before = changed.get(externalId) ?? stored.get(externalId);
-    const after = before ? mergeFacts(before, facts) : facts;
+    const after = before ? mergeFacts(time, before, facts) : facts;
     if (before && haveSameFacts(before, after)) {
       counts.unchanged += 1;
       continue;
@@ -82,33 +90,50 @@ async function settleClaimsFor(ctx: Context, tx: Sql, checks: CheckRow[]) {
   }
 }
 
-async function storeArrivals(ctx: Context, tx: Sql, arrivals: Arrival[], source: CheckSource) {
+async function storeBatch(
+  ctx: Context,
+  tx: Sql,
+  records: readonly CheckRecord[],
+  source: CheckSource,
+) {
+  const { time } = ctx;
   const idSpace = idSpaceOf(source);
-  const links = await loadByExternalIds(
-    tx,
-    arrivals.map(({ externalId }) => externalId),
-  );
-  const known = new Map<string, CheckRow>(
+  const links = idSpace
+    ? await loadByExternalIds(
+        tx,
+        records.map(({ id }) => id),
+      )
+    : [];
+  const known = new Map(
     links.filter((link) => link.idSpace === idSpace).map((link) => [link.externalId, link]),
   );
+  const arrivals = records.map((record) =>
+    arrivalOf(time, record, source, known.get(record.id)?.payments),
+  );
   const strangers = arrivals.filter(({ externalId }) => !known.has(externalId));
-  const twins = await findTwins(tx, strangers, idSpace, links);
-  const stored = new Map([...known, ...twins]);
+  const twins = await findTwins(time, tx, strangers, idSpace, links);
+  const stored = new Map<string, CheckRow>([...known, ...twins]);
 
   const now = ctx.clock.now();
-  const { counts, changed } = applyArrivals(arrivals, stored, now);
+  const { counts, changed } = applyArrivals(time, arrivals, stored, now);
 
   const added = [...changed].filter(([externalId]) => !stored.has(externalId));
-  if (added.length > 0) {
-    const rows = added.map(([, check]) => check);
-    await tx.insertInto('checks').values(rows).execute();
+  await insertRows(
+    tx,
+    'checks',
+    added.map(([, check]) => check),
+  );
+  if (idSpace) {
+    const newLinks = new Map<string, Link>();
+    for (const { externalId, payments } of arrivals) {
+      const checkId = (changed.get(externalId) ?? stored.get(externalId))!.id;
+      const link = { externalId, source: idSpace, checkId, payments };
+      const before = known.get(externalId);
+      if (!before) newLinks.set(externalId, link);
+      else if (before.payments !== payments) await updatePayments(tx, link);
+    }
+    await insertRows(tx, 'checkSources', [...newLinks.values()]);
   }
-  const newLinks = [...added, ...twins].map(([externalId, { id: checkId }]) => ({
-    externalId,
-    source: idSpace,
-    checkId,
-  }));
-  if (newLinks.length > 0) await tx.insertInto('checkSources').values(newLinks).execute();
 
   for (const [externalId, check] of changed) {
     const before = stored.get(externalId);
@@ -133,11 +158,7 @@ export async function storeRecords(
   source: CheckSource,
 ): Promise<StoreCounts> {
   if (records.length === 0) return { added: 0, updated: 0, unchanged: 0 };
-  const arrivals = records.map((record) => ({
-    externalId: record.id,
-    facts: factsOf(ctx.time, record, source),
-  }));
-  return ctx.db.write((tx) => storeArrivals(ctx, tx, arrivals, source));
+  return ctx.db.write((tx) => storeBatch(ctx, tx, records, source));
 }
 
 export const storeChecks = (

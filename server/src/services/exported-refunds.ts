@@ -6,7 +6,7 @@ import type { Context } from '../context';
 import type { Sql } from '../database/types';
 import type { FileRefund } from '../pos/files/layout';
 import type { CheckRecord } from '../pos/record';
-import { idSpaceOf, loadByExternalIds } from './check';
+import { idSpaceOf, loadByExternalIds } from './check-links';
 
 const MAX_CENTS = checkSchema.shape.totalCents.maxValue ?? 0;
 

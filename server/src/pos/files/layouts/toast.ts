@@ -1,9 +1,11 @@
 import { canonicalCheckNumber } from '@loyalty/domain/check-number';
+import { sumPayments } from '../../payments';
+import type { Payment } from '../../record';
 import { quote, RowFault } from '../faults';
 import { layout, type Layout } from '../layout';
 
 const PAID = ['captured', 'authorized', 'capture_in_progress'];
-const UNPAID = /^(?:voided|denied|cancel|error|open|processing)/;
+const UNPAID = /^(?:denied|cancel|error|open|processing)/;
 
 /** A row for each attempt to pay. Here `Amount` holds the tax. */
 export const toastPayments = layout({
@@ -27,46 +29,36 @@ export const toastPayments = layout({
   writesMonthFirst: true,
   groupBy: 'Check Id',
   read(first, group) {
-    type Payment = typeof first;
     const id = first.identifier('Check Id');
     // Two exports pasted together repeat payments.
-    const rows = [...new Map(group.map((row) => [row.text('Payment Id') || row, row])).values()];
-    const isPaid = (row: Payment) => PAID.includes(row.word('Status'));
-    const paid = rows.filter(isPaid);
-    const odd = rows.find((row) => !isPaid(row) && !UNPAID.test(row.word('Status')));
-    if (odd) throw new RowFault(`Status ${quote(odd.text('Status'))} is not one of Toast's.`);
-    const voided = rows.filter((row) => row.word('Status') === 'voided');
-    const counted = paid.length > 0 ? paid : voided.slice(-1);
-    if (counted.length === 0) {
+    const rows = new Map(group.map((row) => [row.text('Payment Id') || row, row])).values();
+    const payments: Payment[] = [];
+    for (const row of rows) {
+      const status = row.word('Status');
+      if (UNPAID.test(status)) continue;
+      const isVoid = status.startsWith('voided');
+      if (!isVoid && !PAID.includes(status)) {
+        throw new RowFault(`Status ${quote(row.text('Status'))} is not one of Toast's.`);
+      }
+      const paidAt = row.time('Paid Date');
+      const cents = row.cents('Amount') + (row.optionalCents('Gratuity') ?? 0);
+      payments.push({
+        id: row.text('Payment Id'),
+        paidAt,
+        voidedAt: isVoid ? (row.optionalTime('Void Date') ?? paidAt) : undefined,
+        cents,
+        tipCents: row.optionalCents('Tip') ?? 0,
+        refundedCents:
+          row.word('Refunded') === 'full'
+            ? cents
+            : Math.abs(row.optionalCents('Refund Amount') ?? 0),
+      });
+    }
+    if (payments.length === 0) {
       throw new RowFault(`No payment went through: Status is ${quote(first.text('Status'))}.`);
     }
-
-    const sum = (of: (row: Payment) => number | undefined) =>
-      counted.reduce((total, row) => total + (of(row) ?? 0), 0);
-    const latest = (among: Payment[], of: (row: Payment) => number | undefined) =>
-      among.reduce((at, row) => Math.max(at, of(row) ?? 0), 0);
-    const spent = (row: Payment) => row.cents('Amount') + (row.optionalCents('Gratuity') ?? 0);
-
-    const closedAt = latest(counted, (row) => row.time('Paid Date'));
-    const voidedAt = latest(
-      voided,
-      (row) => row.optionalTime('Void Date') ?? row.time('Paid Date'),
-    );
-    return {
-      id,
-      number: first.identifier('Check #'),
-      status: paid.length > 0 ? 'closed' : 'voided',
-      openedAt: first.optionalTime('Order Date') ?? closedAt,
-      closedAt,
-      updatedAt: Math.max(closedAt, voidedAt),
-      totalCents: sum(spent),
-      tipCents: sum((row) => row.optionalCents('Tip')),
-      refundedCents: sum((row) =>
-        row.word('Refunded') === 'full'
-          ? spent(row)
-          : Math.abs(row.optionalCents('Refund Amount') ?? 0),
-      ),
-    };
+    const number = first.identifier('Check #');
+    return sumPayments({ id, number, openedAt: first.optionalTime('Order Date') }, payments);
   },
 });
 

@@ -1,0 +1,34 @@
+// The ids under which each source knows our checks, and the payments that it has shown for them.
+import type { CheckSource } from '@loyalty/domain/check-sources';
+import { prepared } from '../database/prepared';
+import type { ClaimTables } from '../database/tables/claims';
+import type { Sql } from '../database/types';
+
+export type Link = ClaimTables['checkSources'];
+
+/** Their rows have no id, only a number and a day, and a re-saved file may show another day. */
+const WITHOUT_IDS: CheckSource[] = ['file:plain', 'file:toast-orders', 'file:toast-order-totals'];
+
+/** Ids are compared only within one source, but Square's notices and files use the same ones. */
+export function idSpaceOf(source: CheckSource): CheckSource | undefined {
+  if (WITHOUT_IDS.includes(source)) return undefined;
+  return source === 'file:square' ? 'square' : source;
+}
+
+/** The checks that any source knows by these ids. */
+export const loadByExternalIds = (sql: Sql, externalIds: string[]) =>
+  sql
+    .selectFrom('checkSources')
+    .innerJoin('checks', 'checks.id', 'checkId')
+    .selectAll('checks')
+    .select(['externalId', 'checkSources.source as idSpace', 'payments'])
+    .where('externalId', 'in', externalIds)
+    .execute();
+
+export const updatePayments = prepared((sql, link: Link) =>
+  sql
+    .updateTable('checkSources')
+    .set({ payments: link.payments })
+    .where('externalId', '=', link.externalId)
+    .where('source', '=', link.source),
+);
