@@ -7,32 +7,37 @@ import {
   type Day,
   type LocalTime,
 } from '@loyalty/domain/calendar';
+import { remembering } from './remembering';
 
-// Every zone changes its offset on a quarter hour, so one Intl call serves all of it.
-const QUARTER_HOUR_MS = 15 * MINUTE_MS;
-const MAX_REMEMBERED_OFFSETS = 50_000;
+const REMEMBERED_DAYS = 5000;
 
 export const isoInstant = (at: number): string => new Date(at).toISOString();
 
+// An import converts times by the hundred thousand, and Date and Intl take microseconds for each.
+const dateText = remembering(REMEMBERED_DAYS, (day: number) => dayOf(isoInstant(day * DAY_MS)));
+const clockText = remembering(DAY_MS / MINUTE_MS, (minute: number) =>
+  isoInstant(minute * MINUTE_MS).slice(10, 16),
+);
+
 /** Converts between instants and the venue's wall clock. */
 export class VenueTime {
-  readonly #offsets = new Map<number, number>();
-
   constructor(readonly zone: string) {}
 
+  readonly #exactOffset = (at: number) => tzOffset(this.zone, new Date(at)) * MINUTE_MS;
+  readonly #offsetOfDay = remembering(REMEMBERED_DAYS, (day: number) =>
+    this.#exactOffset(day * DAY_MS),
+  );
+
   #offsetAt(at: number): number {
-    const quarter = Math.floor(at / QUARTER_HOUR_MS);
-    let offset = this.#offsets.get(quarter);
-    if (offset === undefined) {
-      if (this.#offsets.size >= MAX_REMEMBERED_OFFSETS) this.#offsets.clear();
-      offset = tzOffset(this.zone, new Date(at)) * MINUTE_MS;
-      this.#offsets.set(quarter, offset);
-    }
-    return offset;
+    const day = Math.floor(at / DAY_MS);
+    const offset = this.#offsetOfDay(day);
+    return offset === this.#offsetOfDay(day + 1) ? offset : this.#exactOffset(at);
   }
 
   local(at: number): LocalTime {
-    return isoInstant(at + this.#offsetAt(at)).slice(0, 16);
+    const wall = at + this.#offsetAt(at);
+    const day = Math.floor(wall / DAY_MS);
+    return dateText(day) + clockText(Math.floor((wall - day * DAY_MS) / MINUTE_MS));
   }
 
   day(at: number): Day {
@@ -52,7 +57,11 @@ export class VenueTime {
    * means its first occurrence and a skipped one moves forward.
    */
   instant(local: LocalTime): number {
-    const wall = Date.parse(`${local}Z`);
+    return this.instantOfWall(Date.parse(`${local}Z`));
+  }
+
+  /** The same, for a wall-clock time given as though it were UTC. */
+  instantOfWall(wall: number): number {
     const [earlier, later] = [this.#offsetAt(wall - DAY_MS), this.#offsetAt(wall + DAY_MS)];
     const fits = (offset: number) => this.#offsetAt(wall - offset) === offset;
     return wall - (fits(earlier) || !fits(later) ? earlier : later);

@@ -100,7 +100,7 @@ test('a long import answers while it runs, and claims are served meanwhile', asy
 
 test('an import that is stopped says so, and the same file finishes it', async () => {
   const { venue, load, latest } = await setUp();
-  const file = await readExport(Buffer.from(longFile(600)), venue.ctx.time);
+  const file = await readExport(Buffer.from(longFile(1100)), venue.ctx.time);
   const stopped = { fileName: 'long.csv', signal: AbortSignal.abort() };
   await expect((await startImport(venue.ctx, file, stopped)).finished).rejects.toThrow();
   expect((await latest()).status).toBe('interrupted');
@@ -111,7 +111,7 @@ test('an import that is stopped says so, and the same file finishes it', async (
   );
   await venue.advance(61_000);
   expect((await latest()).status).toBe('interrupted');
-  expect(await load(longFile(600))).toMatchObject({ added: 100, unchanged: 500 });
+  expect(await load(longFile(1100))).toMatchObject({ added: 100, unchanged: 1000 });
 });
 
 test("an undated claim is not judged on an earlier day's check in the same file", async () => {

@@ -1,10 +1,11 @@
 // The ids under which each source knows our checks, and the payments that it has shown for them.
 import type { CheckSource } from '@loyalty/domain/check-sources';
+import { insertRows } from '../database/insert-rows';
 import { prepared } from '../database/prepared';
 import type { ClaimTables } from '../database/tables/claims';
 import type { Sql } from '../database/types';
 
-export type Link = ClaimTables['checkSources'];
+type Link = ClaimTables['checkSources'];
 
 /** Their rows have no id, only a number and a day, and a re-saved file may show another day. */
 const WITHOUT_IDS: CheckSource[] = ['file:plain', 'file:toast-orders', 'file:toast-order-totals'];
@@ -25,10 +26,25 @@ export const loadByExternalIds = (sql: Sql, externalIds: string[]) =>
     .where('externalId', 'in', externalIds)
     .execute();
 
-export const updatePayments = prepared((sql, link: Link) =>
+const updatePayments = prepared((sql, link: Link) =>
   sql
     .updateTable('checkSources')
     .set({ payments: link.payments })
     .where('externalId', '=', link.externalId)
     .where('source', '=', link.source),
 );
+
+/** `known` holds the links that are stored already, by external id. */
+export async function saveLinks(
+  tx: Sql,
+  links: Link[],
+  known: Map<string, Pick<Link, 'payments'>>,
+) {
+  const added = new Map<string, Link>();
+  for (const link of links) {
+    const before = known.get(link.externalId);
+    if (!before) added.set(link.externalId, link);
+    else if (before.payments !== link.payments) await updatePayments(tx, link);
+  }
+  await insertRows(tx, 'checkSources', [...added.values()]);
+}

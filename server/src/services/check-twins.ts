@@ -3,10 +3,12 @@ import { addDays } from '@loyalty/domain/calendar';
 import { isFileSource } from '@loyalty/domain/check-sources';
 import type { CheckRow } from '../database/tables/claims';
 import type { Sql } from '../database/types';
+import type { CheckRecord } from '../pos/record';
 import type { VenueTime } from '../venue-time';
 import { FILE_PRECISION_MS, isUntimed, type Facts } from './check-merge';
 
 export interface Arrival {
+  record: CheckRecord;
   externalId: string;
   facts: Facts;
   /** As JSON. */

@@ -12,7 +12,7 @@ import type { Sql } from '../database/types';
 import { mergePayments, sumPayments } from '../pos/payments';
 import { recordOf, type CheckRecord, type Payment } from '../pos/record';
 import type { VenueTime } from '../venue-time';
-import { idSpaceOf, loadByExternalIds, updatePayments, type Link } from './check-links';
+import { idSpaceOf, loadByExternalIds, saveLinks } from './check-links';
 import { FACT_COLUMNS, factsOf, mergeFacts, type Facts } from './check-merge';
 import { findTwins, type Arrival } from './check-twins';
 import { followCheck } from './crediting';
@@ -36,16 +36,19 @@ const updateCheck = prepared((sql, check: CheckRow) =>
 const haveSameFacts = (a: Facts, b: Facts) =>
   FACT_COLUMNS.every((column) => a[column] === b[column]);
 
-function arrivalOf(time: VenueTime, shown: CheckRecord, source: CheckSource, kept?: string | null) {
-  const record =
-    shown.payments && kept
-      ? sumPayments(shown, mergePayments(time, JSON.parse(kept) as Payment[], shown.payments))
-      : shown;
-  return {
-    externalId: record.id,
-    facts: factsOf(time, record, source),
-    payments: record.payments ? JSON.stringify(record.payments) : null,
-  } satisfies Arrival;
+const arrivalOf = (time: VenueTime, record: CheckRecord, source: CheckSource): Arrival => ({
+  record,
+  externalId: record.id,
+  facts: factsOf(time, record, source),
+  payments: record.payments ? JSON.stringify(record.payments) : null,
+});
+
+/** The arrival, with the payments that earlier files showed for its check. */
+function withKeptPayments(time: VenueTime, arrival: Arrival, kept?: string | null): Arrival {
+  const { record, facts } = arrival;
+  if (!record.payments || !kept || kept === arrival.payments) return arrival;
+  const payments = mergePayments(time, JSON.parse(kept) as Payment[], record.payments);
+  return arrivalOf(time, sumPayments(record, payments), facts.source as CheckSource);
 }
 
 /** Applies the arrivals in order, in memory. The checks that they change are by external id. */
@@ -90,25 +93,20 @@ async function settleClaimsFor(ctx: Context, tx: Sql, checks: CheckRow[]) {
   }
 }
 
-async function storeBatch(
-  ctx: Context,
-  tx: Sql,
-  records: readonly CheckRecord[],
-  source: CheckSource,
-) {
+async function storeArrivals(ctx: Context, tx: Sql, shown: Arrival[], source: CheckSource) {
   const { time } = ctx;
   const idSpace = idSpaceOf(source);
   const links = idSpace
     ? await loadByExternalIds(
         tx,
-        records.map(({ id }) => id),
+        shown.map(({ externalId }) => externalId),
       )
     : [];
   const known = new Map(
     links.filter((link) => link.idSpace === idSpace).map((link) => [link.externalId, link]),
   );
-  const arrivals = records.map((record) =>
-    arrivalOf(time, record, source, known.get(record.id)?.payments),
+  const arrivals = shown.map((arrival) =>
+    withKeptPayments(time, arrival, known.get(arrival.externalId)?.payments),
   );
   const strangers = arrivals.filter(({ externalId }) => !known.has(externalId));
   const twins = await findTwins(time, tx, strangers, idSpace, links);
@@ -124,15 +122,11 @@ async function storeBatch(
     added.map(([, check]) => check),
   );
   if (idSpace) {
-    const newLinks = new Map<string, Link>();
-    for (const { externalId, payments } of arrivals) {
-      const checkId = (changed.get(externalId) ?? stored.get(externalId))!.id;
-      const link = { externalId, source: idSpace, checkId, payments };
-      const before = known.get(externalId);
-      if (!before) newLinks.set(externalId, link);
-      else if (before.payments !== payments) await updatePayments(tx, link);
-    }
-    await insertRows(tx, 'checkSources', [...newLinks.values()]);
+    const current = arrivals.map(({ externalId, payments }) => {
+      const check = changed.get(externalId) ?? stored.get(externalId)!;
+      return { externalId, source: idSpace, checkId: check.id, payments };
+    });
+    await saveLinks(tx, current, known);
   }
 
   for (const [externalId, check] of changed) {
@@ -158,7 +152,8 @@ export async function storeRecords(
   source: CheckSource,
 ): Promise<StoreCounts> {
   if (records.length === 0) return { added: 0, updated: 0, unchanged: 0 };
-  return ctx.db.write((tx) => storeBatch(ctx, tx, records, source));
+  const arrivals = records.map((record) => arrivalOf(ctx.time, record, source));
+  return ctx.db.write((tx) => storeArrivals(ctx, tx, arrivals, source));
 }
 
 export const storeChecks = (

@@ -8,10 +8,10 @@ import type { CheckRecord } from '../pos/record';
 import { storeRecords } from './check';
 import { keepRefunds, loadPayments, refundsByMinute, withKeptRefunds } from './exported-refunds';
 
-const CHECKS_PER_COMMIT = 500;
-const CHECKS_PER_STRETCH = 20 * CHECKS_PER_COMMIT;
+const CHECKS_PER_COMMIT = 1000;
+const CHECKS_PER_STRETCH = 10 * CHECKS_PER_COMMIT;
 /** SQLite has no queue for its write lock: a server that waits for it must find it free. */
-const GAP_MS = 8;
+const GAP_MS = 2;
 
 const NO_PAYMENT =
   'It refunds a payment that is not here yet. It will count when that is imported.';

@@ -2,15 +2,18 @@
 import { checkSchema } from '@loyalty/domain/api/check';
 import type { DateOrder, Skip } from '@loyalty/domain/api/register';
 import type { CheckSource } from '@loyalty/domain/check-sources';
+import type { ZodType } from 'zod';
+import { remembering } from '../../remembering';
 import type { VenueTime } from '../../venue-time';
 import type { CheckRecord } from '../record';
+import { readCents } from './amounts';
 import { quote, RowFault } from './faults';
 import { inTurns } from './in-turns';
 import type { FileRefund, Layout } from './layout';
 import { recognise } from './recognise';
-import { Row } from './row';
+import { Row, type Spelling } from './row';
 import { inferSpelling } from './spelling';
-import { readTable } from './table';
+import { readTable, REMEMBERED_CELLS, type Table } from './table';
 
 export interface Export {
   source: CheckSource;
@@ -26,6 +29,9 @@ interface ReadOptions {
 }
 
 const { id, number, totalCents } = checkSchema.shape;
+const allowedBy = (schema: ZodType) =>
+  remembering(REMEMBERED_CELLS, (value: unknown) => schema.safeParse(value).success);
+const [isAmount, isCheckNumber] = [allowedBy(totalCents), allowedBy(number)];
 
 /** Holds a file to the limits that the API sets on a check. */
 function validate(entry: CheckRecord | FileRefund): void {
@@ -33,9 +39,9 @@ function validate(entry: CheckRecord | FileRefund): void {
   const amounts = isRefund
     ? [entry.cents]
     : [entry.totalCents, entry.subtotalCents, entry.tipCents, entry.refundedCents];
-  const wrong = amounts.find((cents) => cents && !totalCents.safeParse(cents).success);
+  const wrong = amounts.find((cents) => cents && !isAmount(cents));
   if (wrong) throw new RowFault(wrong < 0 ? 'An amount is negative.' : 'An amount is too large.');
-  if (!isRefund && !number.safeParse(entry.number).success) {
+  if (!isRefund && !isCheckNumber(entry.number)) {
     throw new RowFault(`${quote(entry.number)} is not a check number.`);
   }
   if (!id.safeParse(isRefund ? entry.refundOf : entry.id).success) {
@@ -43,15 +49,22 @@ function validate(entry: CheckRecord | FileRefund): void {
   }
 }
 
-async function groupRows(rows: Iterable<Row>, { groupBy }: Layout) {
+/** Empties `items`, so that a long file's rows and its checks are never all in memory together. */
+function* draining<Item>(items: Item[]) {
+  items.reverse();
+  while (items.length > 0) yield items.pop()!;
+}
+
+async function groupRows({ rows }: Table, { groupBy }: Layout, spelling: Spelling) {
   const groups = new Map<unknown, [Row, ...Row[]]>();
-  await inTurns(rows, (row) => {
-    const key = (groupBy && row.cell(groupBy)) || row.number;
+  await inTurns(draining(rows), ({ number, cells }) => {
+    const row = new Row(number, cells, spelling);
+    const key = (groupBy && row.cell(groupBy)) || number;
     const group = groups.get(key);
     if (group) group.push(row);
     else groups.set(key, [row]);
   });
-  return groups;
+  return [...groups.values()];
 }
 
 export async function readExport(
@@ -62,17 +75,20 @@ export async function readExport(
   const header = recognise(bytes);
   const { layout } = header;
   const table = await readTable(bytes, header, onProgress);
+  const inferred = await inferSpelling(table, layout, dateOrder);
   const spelling = {
-    ...(await inferSpelling(table, layout, dateOrder)),
+    dateOrder: inferred.dateOrder,
+    readCents: remembering(REMEMBERED_CELLS, (cell: string) =>
+      readCents(cell, inferred.decimalMark),
+    ),
     venueTime,
     positions: new Map(table.columns.map((column, at) => [column, at])),
   };
-  const rows = table.rows.splice(0).map((row) => new Row(row.number, row.cells, spelling));
 
   const { skips } = table;
   const checks = new Map<string, Export['checks'][number]>();
   const refunds: Export['refunds'] = [];
-  await inTurns((await groupRows(rows, layout)).values(), (group) => {
+  await inTurns(draining(await groupRows(table, layout, spelling)), (group) => {
     const [first] = group;
     try {
       const entry = Object.assign(layout.read(first, group), { row: first.number });

@@ -1,13 +1,12 @@
 import type { DateOrder } from '@loyalty/domain/api/register';
 import type { VenueTime } from '../../venue-time';
-import { readCents, type DecimalMark } from './amounts';
 import { quote, RowFault } from './faults';
 import { readDuration, readInstant } from './times';
 
 /** What holds for a whole file. */
 export interface Spelling {
   dateOrder: DateOrder;
-  decimalMark: DecimalMark;
+  readCents(cell: string): number | undefined;
   venueTime: VenueTime;
   /** Where each column that the file has sits among a row's cells. */
   positions: Map<string, number>;
@@ -18,14 +17,21 @@ const BLANK = /^(?:|n\/?a|nan|nat|null|none|-+|—)$/i;
 // Far longer than any date or amount. Refusing it first keeps the patterns quick.
 const LONGEST_VALUE = 200;
 
-export const cleanCell = (cell: string): string =>
-  cell
-    .slice(0, LONGEST_VALUE + 1)
-    .normalize('NFKC')
-    .replace(/[\u200b-\u200f\ufeff]/g, '')
-    .trim()
-    // Both are ways to make a spreadsheet keep digits as text.
-    .replace(/^="(.*)"$|^'(?=\d)/, '$1');
+/** Most cells are like this, and need nothing done. */
+const BARE = /^\w(?:[\w ./:-]*\w)?$/;
+
+export function cleanCell(cell: string): string {
+  const start = cell.slice(0, LONGEST_VALUE + 1);
+  const cleaned = BARE.test(start)
+    ? start
+    : start
+        .normalize('NFKC')
+        .replace(/[\u200b-\u200f\ufeff]/g, '')
+        .trim()
+        // Both are ways to make a spreadsheet keep digits as text.
+        .replace(/^="(.*)"$|^'(?=\d)/, '$1');
+  return BLANK.test(cleaned) ? '' : cleaned;
+}
 
 /** One row's cells, read by column name. What cannot be read throws a `RowFault`. */
 export class Row<Column extends string = string> {
@@ -47,7 +53,7 @@ export class Row<Column extends string = string> {
   text(column: Column): string {
     const cell = this.cell(column);
     if (cell.length > LONGEST_VALUE) throw new RowFault(`${column} is too long.`);
-    return BLANK.test(cell) ? '' : cell;
+    return cell;
   }
 
   /** A status or a flag, in lower case. */
@@ -66,12 +72,14 @@ export class Row<Column extends string = string> {
   /** A check's number or id, which a spreadsheet may have saved as 1,042 or 42.0. */
   identifier(column: Column): string {
     return this.#read(column, 'an id', (cell) =>
-      cell.replace(/^([\d,]+)[.,]00?$/, '$1').replace(/^(\d\d?),(\d{3})$/, '$1$2'),
+      /[.,]/.test(cell)
+        ? cell.replace(/^([\d,]+)[.,]00?$/, '$1').replace(/^(\d\d?),(\d{3})$/, '$1$2')
+        : cell,
     );
   }
 
   cents(column: Column): number {
-    return this.#read(column, 'an amount', (cell) => readCents(cell, this.spelling.decimalMark));
+    return this.#read(column, 'an amount', this.spelling.readCents);
   }
 
   optionalCents(column: Column): number | undefined {

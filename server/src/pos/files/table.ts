@@ -4,13 +4,14 @@ import { setImmediate as nextTurn } from 'node:timers/promises';
 import { EXPORT_TOO_LARGE, MAX_EXPORT_ROWS, type Skip } from '@loyalty/domain/api/register';
 import { CsvError, parse } from 'csv-parse';
 import { Refusal } from '../../errors';
+import { remembering } from '../../remembering';
 import { refuseFile } from './faults';
 import { CSV_OPTIONS, headerKey, type Header } from './recognise';
 import { cleanCell } from './row';
 
 /** Parsed in a few milliseconds, after which the server gets a turn. */
 const SLICE_BYTES = 32 * 1024;
-const REMEMBERED_CELLS = 5000;
+export const REMEMBERED_CELLS = 5000;
 const MAX_ROW_BYTES = 64 * 1024;
 /** For the header and a title above it. */
 const SPARE_LINES = 50;
@@ -34,19 +35,6 @@ function hasTooManyLines(bytes: Buffer): boolean {
   return true;
 }
 
-/** Most cells repeat others. Keeping one copy of each saves memory and time. */
-function sharingCleaner() {
-  const seen = new Map<string, string>();
-  return (cell: string) => {
-    let cleaned = seen.get(cell);
-    if (cleaned === undefined) {
-      if (seen.size >= REMEMBERED_CELLS) seen.clear();
-      seen.set(cell, (cleaned = cleanCell(cell)));
-    }
-    return cleaned;
-  };
-}
-
 async function* inSlices(bytes: Buffer, onProgress?: (share: number) => void) {
   for (let start = 0; start < bytes.length; start += SLICE_BYTES) {
     onProgress?.(start / bytes.length);
@@ -68,10 +56,13 @@ export async function readTable(
   if (repeated) throw refuseFile(`Two columns are named "${repeated}". Remove one of them.`);
 
   const table: Table = { columns, rows: [], skips: [] };
+  const columnKeys = columns.map(headerKey);
   const isHeaderAgain = (cells: string[]) =>
-    cells.every((cell, at) => headerKey(cell) === headerKey(columns[at] ?? ''));
+    cells.every((cell, at) => headerKey(cell) === columnKeys[at]);
   const isFilled = (cell: string) => cell.trim() !== '';
-  const clean = sharingCleaner();
+  // Most cells but ids repeat others. Keeping one copy of each saves memory and time.
+  const shared = remembering(REMEMBERED_CELLS, cleanCell);
+  const cleaners = columns.map((name) => (layout.columns[name] === 'id' ? cleanCell : shared));
   let number = 0;
 
   function take(record: string[]) {
@@ -79,7 +70,7 @@ export async function readTable(
     if (number <= headerRow || !record.some(isFilled)) return;
     if (table.rows.length + table.skips.length >= MAX_EXPORT_ROWS)
       return void parser.destroy(tooLarge());
-    const cells = positions.map((position) => clean(record[position] ?? ''));
+    const cells = cleaners.map((clean, at) => clean(record[positions[at]!] ?? ''));
     if (record.slice(keys.length).some(isFilled)) {
       const reason =
         'It has more cells than the header. A cell that holds a separator needs quotes.';

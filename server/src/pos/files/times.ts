@@ -1,7 +1,8 @@
 // Dates and times as exports and spreadsheets spell them.
 import type { DateOrder } from '@loyalty/domain/api/register';
 import { DAY_MS, HOUR_MS, MINUTE_MS, MONTH_NAMES } from '@loyalty/domain/calendar';
-import { isoInstant, type VenueTime } from '../../venue-time';
+import { remembering } from '../../remembering';
+import type { VenueTime } from '../../venue-time';
 
 const CLOCK =
   /(?:^|[\sT,]|\sat\s)(\d{1,2}):(\d\d)(?::(\d\d)(?:[.,]\d+)?)?\s*(?:([ap])\.?m\.?)?\s*(.*)$/i;
@@ -62,6 +63,12 @@ function readDate(date: string, order: DateOrder): number {
   return exists ? midnight.getTime() : NaN;
 }
 
+/** A file has few days and many rows. */
+const dateReaders = {
+  'day-first': remembering(1000, (date: string) => readDate(date, 'day-first')),
+  'month-first': remembering(1000, (date: string) => readDate(date, 'month-first')),
+};
+
 /** Milliseconds since midnight, or NaN. */
 function readClock([, hours, minutes, seconds = '0', half]: RegExpExecArray, maxHour = 23): number {
   const [h, m, s] = [Number(hours), Number(minutes), Number(seconds)];
@@ -91,14 +98,14 @@ export function readInstant(
   const text = cell.replace(WEEKDAY, '');
   const clock = CLOCK.exec(text);
   const date = clock ? text.slice(0, clock.index).replace(/[\s,]+$/, '') : text;
-  const dated = readDate(date, order);
+  const dated = dateReaders[order](date);
   // A bare date is put at noon, since midnight belongs to the business day before.
   const bare = dated % DAY_MS === 0 ? 12 * HOUR_MS : 0;
   const wall = dated + (clock ? readClock(clock) : bare);
   if (!(wall >= Date.UTC(2000, 0, 2) && wall < Date.UTC(2199, 0))) return undefined;
 
   const zone = clock?.[5];
-  const at = zone ? wall - readOffset(zone) : wallClock.instant(isoInstant(wall).slice(0, 19));
+  const at = zone ? wall - readOffset(zone) : wallClock.instantOfWall(wall);
   return Number.isNaN(at) ? undefined : at;
 }
 
