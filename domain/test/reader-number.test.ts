@@ -62,6 +62,7 @@ describe('the check number is 4817', () => {
     'Server: Dana|01/06/2027; 54|7:30 PM; Guests: 2|3/4817',
     'Tbl 16/1 Xq 4817 Gst 2',
     '*** 4817 ***',
+    'Walk In 4817',
   ])('with no label in %s', (rows) => {
     expect(numbers(rows)[0]).toBe('4817');
   });
@@ -87,6 +88,7 @@ test.each([
   ['Receipt 4SB3|7:30 PM', '4SB3'],
   ['Jan 6, 2027|#AbCd', 'AbCd'],
   ['Order #B12', 'B12'],
+  ['A017|PICK UP', 'A017'],
   ['Check# 52340.1', '52340.1'],
   ['Check 1500', '1500'],
   ['Order # 1805-0012-0034', '1805-0012-0034'],
@@ -105,6 +107,8 @@ test.each([
 
 test.each([
   ['Check 6204/1', ['6204/1', '6204']],
+  ['0562a|TABLE 118', ['0562a', '0562']],
+  ['Order# CO0352', ['CO0352', '000352']],
   ['Chk B123', ['8123', 'B123']],
   ['Check: 10 005', ['10', '10005']],
   ['Bill 020456K', ['020456', '020456K']],
@@ -125,6 +129,7 @@ test.each([
   'Server #: 4817; Station: 10',
   'Terminal ID: 4817; Auth #: 048113',
   'Visa ****4817',
+  'Received:|4817',
   '2175550142',
   'Receipt Copy; Check Closed',
   'Order Type: Dine In',

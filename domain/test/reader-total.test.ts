@@ -33,6 +33,7 @@ describe('the total is 48.20', () => {
     ['cash tendered', `${BILL}; Total|48.20; Cash|60.00; Change|11.80`],
     ['a zero balance', `${BILL}; Total|48.20; Visa|48.20; Balance Due|0.00`],
     ['what a gift card leaves', `${BILL}; Total|48.20; Gift Card|25.00; Balance Due|23.20`],
+    ["a loyalty card's new balance", 'Subtotal|48.20; Total|48.20; Card x6152 New Balance:|91.35'],
     ["a gift card's balance", 'Total|48.20; Gift card balance|151.80'],
     [
       'totals of other things',
@@ -65,6 +66,7 @@ describe('the total is 48.20', () => {
     ['it is called a subtotal', 'Amount|44.50; Tax|3.70; Sub-Total|48.20'],
     ['only cash and change vouch for it', 'Platter|52.00; Xq|48.20; Cash|50.00; Change|1.80'],
     ['labels sit one row off', '|44.50; Subtotal|3.70; Tax|48.20; Total'],
+    ['labels sit one row off above cash', '|48.20; Items|48.20; Total|50.00; Cash|1.80; Change'],
     ['it is torn off', `${BILL}; Total`],
     [
       'it is torn off below a total of taxes',
@@ -86,8 +88,11 @@ test('offers the sum as well when it disagrees with the printed total', () => {
   expect(totals(`${BILL}; Total|43.20`).slice(0, 2).sort()).toEqual([4320, 4820]);
 });
 
-test('offers the total without the tip when only the total with it is printed', () => {
-  expect(totals(`${BILL}; Tip|9.64; Total|57.84`).slice(0, 2)).toEqual([5784, 4820]);
+test.each([
+  `${BILL}; Tip|9.64; Total|57.84`,
+  'Subtotal|44.50; Meals (8.3%)|3.70; Tip|9.64; Total|57.84; Visa 4242|57.84',
+])('takes the tip off the only printed total, and offers both, in %s', (receipt) => {
+  expect(totals(receipt).slice(0, 2)).toEqual([4820, 5784]);
 });
 
 test.each([

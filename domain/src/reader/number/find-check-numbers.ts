@@ -7,6 +7,7 @@ import { findCloverId } from './clover';
 import { toFieldRow } from './fields';
 import { findLabelled } from './labelled';
 import { labelsFor } from './labels';
+import { findBesideOrderType } from './order-type';
 import { findUnlabelled } from './unlabelled';
 
 /** Enough to settle a tie, not to outrank a better label. */
@@ -18,7 +19,7 @@ export function findCheckNumbers(printed: readonly Row[], checkLabel: string): F
     const cloverId = findCloverId(row);
     if (cloverId) return [cloverId];
     const labelled = labels.flatMap((label) => findLabelled(row, rows[index + 1], label));
-    return [...labelled, ...findUnlabelled(row, index, rows)];
+    return [...labelled, ...findBesideOrderType(row), ...findUnlabelled(row, index, rows)];
   });
   return rank(candidates, REPEAT_BONUS, canonicalCheckNumber);
 }

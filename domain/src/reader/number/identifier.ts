@@ -43,7 +43,7 @@ function readMixed(token: string): Identifier {
   const number = STRAY_ENDING.exec(token)?.[1];
   if (number) return { value: number, kind: 'digits', alternative: token };
   // A faint zero at the start of a padded number loses a side.
-  const digits = asDigits(token.replace(/^[CU](?=0)/, '0'));
+  const digits = asDigits(token.replace(/^[CU](?=[0O])/, '0'));
   return { value: token, kind: 'mixed', alternative: /^\d{3,}$/.test(digits) ? digits : undefined };
 }
 

@@ -27,8 +27,8 @@ const hashed = (source: string) => `(?:${source})(?=[ :]{0,2}#)`;
 const CHECK = `${spelled('check, chk, cheque')}|${short('chck, chek, cuenta')}`;
 const DAMAGED_CHECK = `${startsWord(`${garbled('check')}|(?:c[a-z]k|[a-z(]?hk|ch[a-z]|ck:?)(?= ?\\d{3})`)}|${hashed(short('eck, ck'))}`;
 const ORDER = `(?<!b)${spelled('order, orden')}|${startsWord(`(?!bo)${garbled('order')}`)}|${short('ord')}|${hashed(short('der'))}`;
-const ORDER_TYPE =
-  'dine in, eat in, to go, take out, carry out, drive thru, pick up, delivery, sale';
+export const ORDER_TYPE =
+  'dine in, eat in, walk in, to go, take out, carry out, drive thru, pick up, delivery';
 
 /** Where a receipt prints several, the register files the check under the one nearest the top here. */
 const COMMON_LABELS = [
@@ -43,7 +43,7 @@ const COMMON_LABELS = [
     digits: 7,
     mixed: 4,
   }),
-  label(hashed(short(`${ORDER_TYPE}, slip, chit, docket, tx, tr`)), { digits: 6, mixed: 3 }),
+  label(hashed(short(`${ORDER_TYPE}, sale, slip, chit, docket, tx, tr`)), { digits: 6, mixed: 3 }),
   label(spelled('guest number is, customer number is, your number'), { digits: 6, mixed: 3 }),
   label(`(?<![a-z\\d] ?)${spelled('id, no, number')}(?= ?[#:.])`, { digits: 4.5, mixed: 2 }),
   label('(?<=^|  )#(?=\\w{4}(?:$|  ))', { digits: 0, mixed: 4, letters: 4 }),
@@ -67,6 +67,7 @@ const OTHER_DECOYS = [
   'store, restaurant, unit, suite, ste, location, shop, box, phone, tel, ph, fax',
   'station, terminal, term, register, reg, pos, drawer, lane, device, mc, tax',
   'auth, authorization, approval, appr, code, batch, merchant, mid, tid, aid, pin, ref, trace',
+  'total, cash, received, tendered, change',
   'card, acct, account, visa, mastercard, amex, discover, member',
 ].join(',');
 

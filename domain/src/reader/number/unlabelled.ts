@@ -17,6 +17,8 @@ interface Sighting {
 
 const NUMBER = /(?<![a-z\d.-])[\dOIl][\dOoIlSB]{0,9}(?![\d/%]|[.-]\d\d)/gi;
 const TABLE_NEXT = pattern(`^(?:-?\\w)? {0,2}(?:${garbled('table')}|${spelled('tbl')})`);
+/** "0370a" is the first of a table's separate checks. */
+const SPLIT_PART = /^[a-h](?= )/;
 const SERVER_OR_PARTY = pattern(spelled('server, party'));
 const GUESTS_NEXT = pattern(`^ {0,2}${spelled('gst')}`);
 const COUNTED_NEXT = pattern(`^ {0,2}${spelled('guest, person, people, item')}s?(?! ?[:#\\d])`);
@@ -93,6 +95,8 @@ export function findUnlabelled(
     ];
     const sighting = { digits, before, after, row, rowsAbove, rowBelow: rows[index + 1] };
     if (Number(digits) === 0 || isDecoy(sighting)) return [];
-    return { value: digits, line: cellAt(row, start).line, score: scoreOf(sighting) };
+    const number = { value: digits, line: cellAt(row, start).line, score: scoreOf(sighting) };
+    const part = leadsTableRow(sighting) && SPLIT_PART.exec(after)?.[0];
+    return part ? [{ ...number, value: digits + part }, number] : number;
   });
 }

@@ -58,8 +58,23 @@ function withStrayLabels(rows: readonly Row[]): Entry[] {
   });
 }
 
+/** Curl can shift every label by a row. The last amounts still show: total, round cash, change. */
+function markCashEnding(entries: Entry[], rows: readonly Row[]): Entry[] {
+  const [total, cash, change] = entries.slice(-3);
+  if (!total || !cash || !change?.cents || change.role === 'change') return entries;
+  const isCashPayment = cash.cents % 100 === 0 && cash.cents - change.cents === total.cents;
+  if (!isCashPayment || !rows.some(({ text }) => roleOf(text) === 'change')) return entries;
+  return [
+    ...entries.slice(0, -3),
+    { ...total, role: 'total' },
+    { ...cash, role: 'cash' },
+    { ...change, role: 'change' },
+  ];
+}
+
 export function listEntries(rows: readonly Row[]): Entry[] {
   const tipTable = findTipTableRows(rows);
   const entries = withStrayLabels(rows.filter((row) => !tipTable.has(row)));
-  return markLateTips(entries.filter(({ role }) => role !== 'suggestion'));
+  const charged = entries.filter(({ role }) => role !== 'suggestion');
+  return markCashEnding(markLateTips(charged), rows);
 }

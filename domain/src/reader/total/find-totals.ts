@@ -1,7 +1,7 @@
 // Ranks amounts as the check's total: with tax and service charge, without a voluntary tip.
 import { MAX_TOTAL_CENTS } from '../../matching';
 import type { Row } from '../layout/rows';
-import { rank } from '../ranking';
+import { rank, type Candidate } from '../ranking';
 import type { Found } from '../types';
 import {
   findCashPayments,
@@ -37,6 +37,7 @@ const EVIDENCE = {
   isLargest: 2,
   isJustAboveSubtotal: 2,
   isRepeated: 1,
+  isWithoutItsTip: 1,
   isFarBelowLargest: -3,
   isAnExtra: -4,
   isAddedTo: -5,
@@ -62,8 +63,7 @@ function addsOnlyTip({ base, extras, result }: Sum): boolean {
 }
 
 /** Scores a value by what the rest of the receipt says about it, wherever it is printed. */
-function weighEvidence(entries: readonly Entry[]): (cents: number) => number {
-  const sums = findSums(entries);
+function weighEvidence(entries: readonly Entry[], sums: Sum[]): (cents: number) => number {
   const tipped = centsOf(sums.filter(addsOnlyTip).map(({ result }) => result));
   const billed = sums.filter(({ result }) => !tipped.has(result.cents));
   const results = centsOf(billed.map(({ result }) => result));
@@ -88,9 +88,24 @@ function weighEvidence(entries: readonly Entry[]): (cents: number) => number {
     (tipped.has(cents) ? EVIDENCE.includesTip : 0);
 }
 
+/** A paid receipt may list the tip with the tax, and print only the total that includes both. */
+function lessTheirTips(candidates: Candidate<number>[], sums: Sum[]): Candidate<number>[] {
+  const tips = new Map(
+    sums.flatMap(({ extras, result }) => {
+      const tip = extras.find(({ role, cents }) => role === 'tip' && cents > 0);
+      return tip ? [[result.cents, tip.cents] as const] : [];
+    }),
+  );
+  return candidates.flatMap(({ value, line, score }) => {
+    const tip = tips.get(value);
+    return tip ? [{ value: value - tip, line, score: score + EVIDENCE.isWithoutItsTip }] : [];
+  });
+}
+
 export function findTotals(rows: readonly Row[]): Found<number>[] {
   const entries = repairDollarSigns(listEntries(rows)).filter((e) => e.cents <= MAX_TOTAL_CENTS);
-  const evidenceFor = weighEvidence(entries);
+  const sums = findSums(entries);
+  const evidenceFor = weighEvidence(entries, sums);
   const largestCents = largestOf(entries);
   const candidates = entries.map(({ cents, role, line }) => ({
     value: cents,
@@ -105,6 +120,8 @@ export function findTotals(rows: readonly Row[]): Found<number>[] {
   const implied = impliedTotal(entries);
   if (implied)
     candidates.push({ value: implied.cents, line: implied.line, score: IMPLIED_TOTAL_SCORE });
-  const claimable = candidates.filter(({ value }) => value > 0 && value <= MAX_TOTAL_CENTS);
+  const claimable = [...candidates, ...lessTheirTips(candidates, sums)].filter(
+    ({ value }) => value > 0 && value <= MAX_TOTAL_CENTS,
+  );
   return rank(claimable, EVIDENCE.isRepeated);
 }

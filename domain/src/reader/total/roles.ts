@@ -67,7 +67,7 @@ const ROLES: [Role, RegExp][] = [
     ),
   ],
   ['change', pattern(garbled('change'), word('chng, chg, cg, cambio'))],
-  ['part', pattern(spelled('card balance, remaining, available, reward, points'))],
+  ['part', pattern(spelled('card balance, new balance, remaining, available, reward, points'))],
   [
     'due',
     pattern(
