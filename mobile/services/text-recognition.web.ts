@@ -1,16 +1,10 @@
 import type { RecognisedLine } from '@loyalty/domain/reader/types';
 import { vendorUrl } from '@/constants/vendor';
-import type { RecognitionAnswer } from '@/web-vendor/protocol';
+import { startWorker } from '@/web-vendor/worker-calls';
 
-let engine: { worker: Worker; crashed: Promise<RecognitionAnswer> } | undefined;
+const startEngine = () => startWorker<null, Blob, RecognisedLine[]>(vendorUrl('worker'), null);
 
-function startEngine() {
-  const worker = new Worker(vendorUrl('worker'), { type: 'module' });
-  const crashed = new Promise<RecognitionAnswer>((resolve) => {
-    worker.onerror = () => resolve({ error: 'The recognition worker stopped.' });
-  });
-  return { worker, crashed };
-}
+let engine: ReturnType<typeof startEngine> | undefined;
 
 /** Starts the download of the models, which is left until the scan screen opens. */
 export function warmUpRecognition(): void {
@@ -18,20 +12,14 @@ export function warmUpRecognition(): void {
 }
 
 export async function recogniseLines(uri: string): Promise<RecognisedLine[]> {
-  const { worker, crashed } = (engine ??= startEngine());
+  const { ask, stop } = (engine ??= startEngine());
   const photo = await (await fetch(uri)).blob();
-  const { port1, port2 } = new MessageChannel();
-  const answered = new Promise<RecognitionAnswer>((resolve) => {
-    port1.onmessage = ({ data }) => resolve(data);
-  });
-  worker.postMessage(photo, [port2]);
-
-  const answer = await Promise.race([answered, crashed]);
-  port1.close();
-  if ('lines' in answer) return answer.lines;
-
-  // A download that failed offline is tried afresh by the next scan.
-  worker.terminate();
-  engine = undefined;
-  throw new Error(answer.error);
+  try {
+    return await ask(photo);
+  } catch (error) {
+    // A download that failed offline is tried afresh by the next scan.
+    stop();
+    engine = undefined;
+    throw error;
+  }
 }
