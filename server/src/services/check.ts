@@ -122,9 +122,9 @@ async function storeArrivals(ctx: Context, tx: Sql, shown: Arrival[], source: Ch
     added.map(([, check]) => check),
   );
   if (idSpace) {
-    const current = arrivals.map(({ externalId, payments }) => {
-      const check = changed.get(externalId) ?? stored.get(externalId)!;
-      return { externalId, source: idSpace, checkId: check.id, payments };
+    const current = arrivals.flatMap(({ externalId, payments }) => {
+      const check = changed.get(externalId) ?? stored.get(externalId);
+      return check ? { externalId, source: idSpace, checkId: check.id, payments } : [];
     });
     await saveLinks(tx, current, known);
   }

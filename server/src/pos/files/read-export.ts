@@ -50,9 +50,9 @@ function validate(entry: CheckRecord | FileRefund): void {
 }
 
 /** Empties `items`, so that a long file's rows and its checks are never all in memory together. */
-function* draining<Item>(items: Item[]) {
+function* draining<Item extends object>(items: Item[]) {
   items.reverse();
-  while (items.length > 0) yield items.pop()!;
+  for (let item; (item = items.pop());) yield item;
 }
 
 async function groupRows({ rows }: Table, { groupBy }: Layout, spelling: Spelling) {

@@ -51,8 +51,7 @@ export async function readTable(
   if (hasTooManyLines(bytes)) throw tooLarge();
 
   const columns = Object.keys(layout.columns).filter((name) => keys.includes(headerKey(name)));
-  const positions = columns.map((name) => keys.indexOf(headerKey(name)));
-  const repeated = columns.find((name, at) => keys.lastIndexOf(headerKey(name)) !== positions[at]);
+  const repeated = columns.find((name) => keys.filter((key) => key === headerKey(name)).length > 1);
   if (repeated) throw refuseFile(`Two columns are named "${repeated}". Remove one of them.`);
 
   const table: Table = { columns, rows: [], skips: [] };
@@ -62,7 +61,11 @@ export async function readTable(
   const isFilled = (cell: string) => cell.trim() !== '';
   // Most cells but ids repeat others. Keeping one copy of each saves memory and time.
   const shared = remembering(REMEMBERED_CELLS, cleanCell);
-  const cleaners = columns.map((name) => (layout.columns[name] === 'id' ? cleanCell : shared));
+  const readers = columns.map((name) => {
+    const clean = layout.columns[name] === 'id' ? cleanCell : shared;
+    const position = keys.indexOf(headerKey(name));
+    return (record: string[]) => clean(record[position] ?? '');
+  });
   let number = 0;
 
   function take(record: string[]) {
@@ -70,7 +73,7 @@ export async function readTable(
     if (number <= headerRow || !record.some(isFilled)) return;
     if (table.rows.length + table.skips.length >= MAX_EXPORT_ROWS)
       return void parser.destroy(tooLarge());
-    const cells = cleaners.map((clean, at) => clean(record[positions[at]!] ?? ''));
+    const cells = readers.map((read) => read(record));
     if (record.slice(keys.length).some(isFilled)) {
       const reason =
         'It has more cells than the header. A cell that holds a separator needs quotes.';
