@@ -21,6 +21,11 @@ function printReadings(file: string, checkLabel: string | undefined) {
   }
 }
 
+// A pipe's reader, such as `head`, may leave early.
+process.stdout.on('error', (error: NodeJS.ErrnoException) => {
+  if (error.code !== 'EPIPE') throw error;
+});
+
 program
   .name('npm run -s read-receipts --')
   .description('Prints the check numbers, totals and date read from each receipt, as JSON lines.')

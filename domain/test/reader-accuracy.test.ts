@@ -1,15 +1,28 @@
 import { describe, expect, test } from 'vitest';
-import { LINE_FILES, loadSamples, scoreSamples } from '../../bench/receipt-samples';
+import {
+  LINE_FILES,
+  loadInventedSamples,
+  loadSamples,
+  scoreSamples,
+} from '../../bench/receipt-samples';
 import { sharedData } from '../../server/test/support/shared-data';
 import { moved, turned, valuesOf } from './support/printed-receipt';
 
 const folder = sharedData('receipts');
 
+function expectTargetsMet(samples) {
+  for (const { name, right, scored, target } of scoreSamples(samples)) {
+    expect.soft(right / scored, name).toBeGreaterThanOrEqual(target);
+  }
+}
+
+test('invented receipts of many registers are read right as often as promised', () => {
+  expectTargetsMet(loadInventedSamples());
+});
+
 describe.skipIf(!folder).each(LINE_FILES)('real receipts in %s', (lineFile) => {
   test('are read right as often as promised', () => {
-    for (const { name, right, scored, target } of scoreSamples(loadSamples(folder!, lineFile))) {
-      expect.soft(right / scored, name).toBeGreaterThanOrEqual(target);
-    }
+    expectTargetsMet(loadSamples(folder!, lineFile));
   });
 
   test('read the same when reordered, enlarged and tilted', () => {
