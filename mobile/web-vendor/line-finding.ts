@@ -1,8 +1,7 @@
 // Where a photo's lines of print are, and each one cut out to be read.
 import type { Point } from '@loyalty/domain/reader/types';
-import * as ort from 'onnxruntime-web/wasm';
 import { DetectionService } from 'paddleocr';
-import { blankStrip, imageOf, LINE_HEIGHT, loadModel } from './models';
+import { blankStrip, imageOf, LINE_HEIGHT, loadModel, onnx } from './models';
 
 /** Clockwise from the text's own top left, as ML Kit gives them. */
 export type Corners = [Point, Point, Point, Point];
@@ -13,7 +12,7 @@ const LONG_SIDE = 960;
 const TALL = 1.5;
 
 export async function loadDetector(runtime: Blob, model: Blob, threads: number) {
-  const detector = new DetectionService(ort, await loadModel(runtime, model, threads), {
+  const detector = new DetectionService(onnx, await loadModel(runtime, model, threads), {
     channelOrder: 'bgr',
     maxSideLength: LONG_SIDE,
     dilationKernelSize: 2,

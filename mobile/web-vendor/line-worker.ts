@@ -1,7 +1,6 @@
 // Reads one line of print at a time. Threads barely speed that up, so several of these run instead.
-import * as ort from 'onnxruntime-web/wasm';
 import { RecognitionService } from 'paddleocr';
-import { blankStrip, imageOf, LINE_HEIGHT, loadModel, type LineWorkerFiles } from './models';
+import { blankStrip, imageOf, LINE_HEIGHT, loadModel, onnx, type LineWorkerFiles } from './models';
 import { answerInTurn } from './worker-calls';
 
 const MIN_CONFIDENCE = 0.5;
@@ -14,7 +13,7 @@ async function readLine(recogniser: RecognitionService, strip: ImageData): Promi
 }
 
 async function loadRecogniser({ runtime, recogniser: model, alphabet }: LineWorkerFiles) {
-  const recogniser = new RecognitionService(ort, await loadModel(runtime, model, 1), {
+  const recogniser = new RecognitionService(onnx, await loadModel(runtime, model, 1), {
     charactersDictionary: [...(await alphabet.text()).trimEnd().split('\n'), ' '],
     channelOrder: 'bgr',
     imageHeight: LINE_HEIGHT,
