@@ -186,6 +186,89 @@ describe('one check by several ways', () => {
     expect(await numbered('11')).toMatchObject([{ totalCents: 4820 }, { totalCents: 900 }]);
   });
 
+  test.each(['first', 'last'])('is known days after it was opened, live %s', async (when) => {
+    const { venue, load, numbered } = await setUp();
+    const ways = [
+      () => sendToast(venue, toastNotice(undefined, { openedDate: '2027-02-26T18:00:00.000Z' })),
+      () => load(plain('11,2027-03-02 19:05,48.20')),
+    ];
+    for (const arrive of when === 'first' ? ways : ways.reverse()) await arrive();
+    expect(await numbered('11')).toMatchObject([{ totalCents: 4820, closedDay: '2027-03-02' }]);
+  });
+
+  test("shares a file with the next day's check when it closed past 4 am", async () => {
+    const { load } = await setUp();
+    const file = `check number,opened at,closed at,total
+11,2027-03-01 23:00,2027-03-02 04:30,48.20
+11,2027-03-02 18:00,2027-03-02 19:05,9.00`;
+    expect(await load(file)).toMatchObject({ added: 2, skipped: 0 });
+    expect(await load(file)).toMatchObject({ unchanged: 2 });
+  });
+
+  test('keeps its total when a row without a time has its number', async () => {
+    const { venue, load, numbered } = await setUp();
+    const morning = toastCheck({ paidDate: '2027-03-02T16:00:00.000Z' });
+    const order = { openedDate: '2027-03-02T15:00:00.000Z', timestamp: morning.paidDate };
+    await sendToast(venue, toastNotice([morning], order));
+    await load(plain('11,2027-03-02,9.00'));
+    expect(await numbered('11')).toMatchObject([{ totalCents: 4820 }]);
+  });
+
+  describe('for an order with a deposit', () => {
+    const paid = (row: string) =>
+      `Check Id,Check #,Order Date,Status,Payment Id,Paid Date,Amount\nc,11,3/2/27 6:10 PM,CAPTURED,${row}`;
+    const order = (row: string) => `Order #,Checks,Opened,Amount,Tax,Paid\n11,11,${row}`;
+    const files = {
+      deposit: paid('p1,2/26/27 1:00 PM,20.00'),
+      balance: paid('p2,3/2/27 7:05 PM,28.20'),
+      prepaid: paid('p1,2/26/27 1:00 PM,48.20'),
+      order: order('3/2/27 6:10 PM,44.50,3.70,3/2/27 7:05 PM'),
+      unpaid: order('3/2/27 6:10 PM,44.50,3.70,'),
+      another: order('2/26/27 5:00 PM,9.00,0.00,2/26/27 6:00 PM'),
+    };
+    const notices = {
+      open: toastNotice([toastCheck({ paymentStatus: 'OPEN' })], {
+        timestamp: '2027-02-26T18:00:20.000Z',
+      }),
+      closed: toastNotice(),
+    };
+
+    test.each([
+      ['open deposit', ['open 4820']],
+      ['deposit open', ['open 4820']],
+      ['open deposit closed balance', ['closed 4820']],
+      ['deposit closed balance', ['closed 4820']],
+      ['deposit order balance', ['closed 4820']],
+      ['order deposit balance', ['closed 4820']],
+      ['balance order', ['closed 4820']],
+      ['unpaid prepaid', ['closed 4820']],
+      ['prepaid unpaid', ['closed 4820']],
+      ['deposit another balance', ['closed 4820', 'closed 900']],
+      ['another deposit balance', ['closed 900', 'closed 4820']],
+    ])('is whole after: %s', async (ways, expected) => {
+      const { venue, load, numbered } = await setUp();
+      for (const way of ways.split(' ')) {
+        await (way in files ? load(files[way]) : sendToast(venue, notices[way]));
+      }
+      const checks = await numbered('11');
+      expect(checks.map(({ status, totalCents }) => `${status} ${totalCents}`)).toEqual(expected);
+    });
+
+    test('is found on its day however early the deposit was', async () => {
+      const { load, claim } = await setUp();
+      await load(files.deposit.replace('2/26/27', '12/14/26'));
+      await load(files.balance);
+      expect((await claim('11', 4820, '2027-03-02')).status).toBe('credited');
+    });
+
+    test('takes a smaller total that was paid later', async () => {
+      const { load, numbered } = await setUp();
+      await load(files.order);
+      await load(paid('p3,3/2/27 8:00 PM,40.00'));
+      expect(await numbered('11')).toMatchObject([{ totalCents: 4000 }]);
+    });
+  });
+
   test('is paired with its own row where a number came twice that day', async () => {
     const { venue, load, numbered } = await setUp();
     await sendToast(venue, toastNotice());
@@ -302,6 +385,11 @@ describe('a later export', () => {
       const another = 'p3,3/2/27 8:00 PM,40.00,CAPTURED,';
       expect(await totalsAfter(file(deposit, balance), file(another))).toEqual([14_820, 14_000]);
       expect(await totalsAfter(file(balance, another), file(balance))).toEqual([8820, 8820]);
+    });
+
+    test('are remembered past a file without their ids', async () => {
+      const files = [file(deposit, balance), file(deposit.replace('p1', '')), file(balance)];
+      expect(await totalsAfter(...files)).toEqual(Array(3).fill(14_820));
     });
 
     test('never counts one twice for another date or a missing id', async () => {

@@ -44,7 +44,7 @@ export async function saveLinks(
   for (const link of links) {
     const before = known.get(link.externalId);
     if (!before) added.set(link.externalId, link);
-    else if (before.payments !== link.payments) await updatePayments(tx, link);
+    else if (link.payments && link.payments !== before.payments) await updatePayments(tx, link);
   }
   await insertRows(tx, 'checkSources', [...added.values()]);
 }

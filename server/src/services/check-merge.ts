@@ -29,8 +29,7 @@ export function factsOf(time: VenueTime, check: CheckRecord, source: CheckSource
   const assumedClose = check.status === 'closed' ? updatedAt : null;
   const closedAt = check.closedAt ?? assumedClose;
   // An order for later "opens" when it is due, but its receipt is printed when it is paid.
-  const openedAt = Math.min(check.openedAt, closedAt ?? Infinity);
-  const opened = time.local(openedAt);
+  const opened = time.local(Math.min(check.openedAt, closedAt ?? Infinity));
   const closed = closedAt === null ? null : time.local(closedAt);
   return {
     source,
@@ -40,7 +39,7 @@ export function factsOf(time: VenueTime, check: CheckRecord, source: CheckSource
     openedDay: dayOf(opened),
     closedDay: closed && dayOf(closed),
     spendDay: businessDayOf(closed ?? opened),
-    openedAt,
+    openedAt: check.openedAt,
     closedAt,
     updatedAt,
     totalCents: check.totalCents,
@@ -54,24 +53,41 @@ export function factsOf(time: VenueTime, check: CheckRecord, source: CheckSource
 export const isUntimed = (time: VenueTime, { source, closedAt }: Facts): boolean =>
   isFileSource(source) && closedAt !== null && time.local(closedAt).endsWith('T12:00');
 
+/** Whether a sum of payments may be a deposit, or one day's share, of another source's total. */
+function isPartOf(part: Facts, whole: Facts): boolean {
+  if (part.source !== PAYMENTS || part.status !== 'closed') return false;
+  if (whole.status === 'voided' || part.totalCents >= whole.totalCents) return false;
+  const lead = part.updatedAt - whole.updatedAt;
+  if (whole.status === 'open') return lead <= 0;
+  // Paid later on the day that it closed, it was reopened and settled for less.
+  return lead <= FILE_PRECISION_MS || part.spendDay !== whole.spendDay;
+}
+
 /** Whether the incoming record is the better account of the check. */
 function supersedes(time: VenueTime, incoming: Facts, stored: Facts): boolean {
   const isFile = isFileSource(incoming.source);
   const isSameSource = incoming.source === stored.source;
   const step = PROGRESS.indexOf(incoming.status) - PROGRESS.indexOf(stored.status);
 
-  if (isFile && step < 0 && stored.source !== PAYMENTS) return false;
+  const canBePaidAgain = stored.source === PAYMENTS && stored.status === 'voided';
+  if (isFile && step < 0 && !canBePaidAgain) return false;
   if (!isSameSource) {
     if (stored.source === ORDER_TOTALS && step >= 0) return true;
     if (incoming.source === ORDER_TOTALS && incoming.totalCents !== stored.totalCents) return false;
-    // A day's payments may be only part of a bill.
-    const isPart = incoming.totalCents < stored.totalCents && step === 0;
-    if (incoming.source === PAYMENTS && isPart) return false;
+    if (isPartOf(incoming, stored)) return false;
+    if (isPartOf(stored, incoming)) return true;
   }
+  // An open row is dated by its opening, which for an order for later is still to come.
+  if (step > 0 && stored.status === 'open' && isFileSource(stored.source)) return true;
 
   const lead = incoming.updatedAt - stored.updatedAt;
-  const isSameSale = step === 0 && incoming.totalCents === stored.totalCents;
-  if (isSameSale && lead !== 0 && isUntimed(time, incoming) !== isUntimed(time, stored)) {
+  const isCorrection = isSameSource && incoming.totalCents !== stored.totalCents;
+  if (
+    step === 0 &&
+    !isCorrection &&
+    lead !== 0 &&
+    isUntimed(time, incoming) !== isUntimed(time, stored)
+  ) {
     return isUntimed(time, stored);
   }
   const isRough = !isSameSource && (isFile || isFileSource(stored.source));
@@ -85,7 +101,7 @@ export function mergeFacts(time: VenueTime, stored: Facts, incoming: Facts): Fac
   const refundedCents = Math.max(stored.refundedCents, incoming.refundedCents);
 
   if (supersedes(time, incoming, stored)) {
-    const opening = stored.openedAt < incoming.openedAt ? stored : incoming;
+    const opening = incoming.openedAt - stored.openedAt > FILE_PRECISION_MS ? stored : incoming;
     const isSameTotal = stored.totalCents === incoming.totalCents;
     return {
       ...incoming,

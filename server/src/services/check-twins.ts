@@ -6,6 +6,7 @@ import type { Sql } from '../database/types';
 import type { CheckRecord } from '../pos/record';
 import type { VenueTime } from '../venue-time';
 import { FILE_PRECISION_MS, isUntimed, type Facts } from './check-merge';
+import { LONGEST_OPEN_DAYS } from './claim-facts';
 
 export interface Arrival {
   record: CheckRecord;
@@ -15,7 +16,7 @@ export interface Arrival {
   payments: string | null;
 }
 
-type Likeness = (stored: CheckRow, facts: Facts, hasSameId: boolean) => boolean;
+type Likeness = (stored: CheckRow, facts: Facts, knownAs: string[]) => boolean;
 
 const closedTogether = (a: Facts, b: Facts) =>
   a.closedAt !== null &&
@@ -27,10 +28,14 @@ const areTwoSales = (a: Facts, b: Facts) =>
   [a, b].every(({ status, source }) => status === 'closed' && !isFileSource(source)) &&
   !closedTogether(a, b);
 
+/** The day that the register files it under. An order paid ahead has that of its receipt as ours. */
+const registerDay = (time: VenueTime, { openedAt, closedAt, businessDay }: Facts) =>
+  closedAt !== null && closedAt < openedAt ? time.businessDay(openedAt) : businessDay;
+
 /** Surest first, so that a vague match never takes a check that another record fits exactly. */
 const likenesses = (time: VenueTime): Likeness[] => [
-  (_stored, _facts, hasSameId) => hasSameId,
-  // Some sources give no opening time, so a tab that ran past 4 am is known by its closing.
+  (stored, _facts, knownAs) => knownAs.includes(stored.id),
+  // Some sources give no opening time, so a tab that ran into a later day is known by its closing.
   (stored, facts) => stored.totalCents === facts.totalCents && closedTogether(stored, facts),
   (stored, facts) =>
     stored.businessDay === facts.businessDay && stored.totalCents === facts.totalCents,
@@ -39,18 +44,27 @@ const likenesses = (time: VenueTime): Likeness[] => [
     stored.closedDay === facts.closedDay &&
     stored.totalCents === facts.totalCents &&
     (isUntimed(time, stored) || isUntimed(time, facts)),
-  (stored, facts) => stored.businessDay === facts.businessDay && !areTwoSales(stored, facts),
+  (stored, facts) =>
+    registerDay(time, stored) === registerDay(time, facts) && !areTwoSales(stored, facts),
 ];
 
-async function loadCandidates(tx: Sql, arrivals: Arrival[], idSpace?: string) {
-  const days = [...new Set(arrivals.map(({ facts }) => facts.businessDay))].sort();
+/** Checks with these numbers that were opened, closed or due within a day of the arrivals. */
+async function loadCandidates(time: VenueTime, tx: Sql, arrivals: Arrival[], idSpace?: string) {
+  const touched = new Set<string>();
+  for (const { facts } of arrivals) {
+    touched.add(facts.businessDay).add(facts.spendDay).add(registerDay(time, facts));
+  }
+  const days = [...touched].sort();
   const [first, last] = [days[0], days.at(-1)];
   if (!first || !last) return [];
   return tx
     .selectFrom('checks')
     .selectAll()
     .where('number', 'in', [...new Set(arrivals.map(({ facts }) => facts.number))])
-    .where((eb) => eb.between('businessDay', addDays(first, -1), addDays(last, 1)))
+    .where((eb) => eb.between('businessDay', addDays(first, -LONGEST_OPEN_DAYS), addDays(last, 1)))
+    .where((eb) =>
+      eb('spendDay', '>=', addDays(first, -1)).or('openedAt', '>=', time.instant(`${first}T00:00`)),
+    )
     .$if(idSpace !== undefined, (query) =>
       query.where(
         (eb) =>
@@ -67,6 +81,16 @@ async function loadCandidates(tx: Sql, arrivals: Arrival[], idSpace?: string) {
     .execute();
 }
 
+function groupBy<Item>(items: Item[], keyOf: (item: Item) => string) {
+  const groups = new Map<string, Item[]>();
+  for (const item of items) {
+    const group = groups.get(keyOf(item));
+    if (group) group.push(item);
+    else groups.set(keyOf(item), [item]);
+  }
+  return groups;
+}
+
 /**
  * The stored twin of each arrival that has one, by external id. A check that this source already
  * knows under another id is never a twin. `links` are other sources' uses of the same ids.
@@ -79,26 +103,22 @@ export async function findTwins(
   links: { externalId: string; id: string }[],
 ): Promise<Map<string, CheckRow>> {
   const twins = new Map<string, CheckRow>();
-  const candidates = new Set(await loadCandidates(tx, arrivals, idSpace));
+  const candidates = new Set(await loadCandidates(time, tx, arrivals, idSpace));
   if (candidates.size === 0) return twins;
 
-  const byNumberAndDay = new Map<string, CheckRow[]>();
-  for (const check of candidates) {
-    const key = `${check.number} ${check.businessDay}`;
-    byNumberAndDay.set(key, [...(byNumberAndDay.get(key) ?? []), check]);
-  }
-  const nearby = ({ number, businessDay }: Facts) =>
-    [0, -1, 1].flatMap((by) => byNumberAndDay.get(`${number} ${addDays(businessDay, by)}`) ?? []);
-  const searches = arrivals.map((arrival) => ({ ...arrival, near: nearby(arrival.facts) }));
-  const linked = new Set(links.map(({ id, externalId }) => `${id} ${externalId}`));
+  const byNumber = groupBy([...candidates], ({ number }) => number);
+  const linksById = groupBy(links, ({ externalId }) => externalId);
+  const searches = arrivals.map(({ externalId, facts }) => ({
+    externalId,
+    facts,
+    near: byNumber.get(facts.number) ?? [],
+    knownAs: linksById.get(externalId)?.map(({ id }) => id) ?? [],
+  }));
 
   for (const isLike of likenesses(time)) {
-    for (const { externalId, facts, near } of searches) {
+    for (const { externalId, facts, near, knownAs } of searches) {
       if (twins.has(externalId)) continue;
-      const twin = near.find(
-        (check) =>
-          candidates.has(check) && isLike(check, facts, linked.has(`${check.id} ${externalId}`)),
-      );
+      const twin = near.find((check) => isLike(check, facts, knownAs) && candidates.has(check));
       if (!twin) continue;
       twins.set(externalId, twin);
       candidates.delete(twin);

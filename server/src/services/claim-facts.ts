@@ -11,7 +11,7 @@ import { notFound } from '../errors';
 import { currentWindowStart, sumOfCredits } from './standing';
 
 /** How long a tab can have stayed open and still be found by the day it closed. */
-const LONGEST_OPEN_DAYS = 31;
+export const LONGEST_OPEN_DAYS = 31;
 
 // A literal, not a parameter, so that the planner can use the partial index.
 export const CREDITED = raw.lit('credited' as const);

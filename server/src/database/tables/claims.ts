@@ -15,6 +15,7 @@ export interface CheckRow {
   closedDay: Day | null;
   /** The business day of closing, or of opening while it is open. */
   spendDay: Day;
+  /** An order for later opens when it is due. If it is paid first, its days are the payment's. */
   openedAt: number;
   closedAt: number | null;
   updatedAt: number;

@@ -31,13 +31,14 @@ export const plain = layout({
     const status = STATUSES.get(row.word('status'));
     if (!status) throw new RowFault(`status ${quote(row.text('status'))} is not closed or voided.`);
     const closedAt = row.time('closed at');
+    const openedAt = row.optionalTime('opened at') ?? closedAt;
     return {
       id: row.hasColumn('check id')
         ? row.identifier('check id')
-        : `${row.businessDay(closedAt)}/${canonicalCheckNumber(number)}`,
+        : `${row.businessDay(openedAt)}/${canonicalCheckNumber(number)}`,
       number,
       status,
-      openedAt: row.optionalTime('opened at') ?? closedAt,
+      openedAt,
       closedAt,
       totalCents: row.cents('total'),
       subtotalCents: row.optionalCents('subtotal'),
