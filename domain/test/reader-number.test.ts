@@ -34,6 +34,10 @@ describe('the check number is 4817', () => {
     'Transaction 4817|5.95',
     'ORDER NUMBER; 4817',
     'Table|Check|Guests; 12|4817|2',
+    'Transferred from Check 4801; Check 4817',
+    'Order #4817; Split check 2',
+    'Ticket 4817; To order: 555-0142',
+    'Split Check 4817',
   ])('after the label in %s', (rows) => {
     expect(numbers(rows)[0]).toBe('4817');
   });
@@ -63,6 +67,7 @@ describe('the check number is 4817', () => {
     'Tbl 16/1 Xq 4817 Gst 2',
     '*** 4817 ***',
     'Walk In 4817',
+    'Dine In 12; Table 12|7:30 PM; Guests: 2|4817',
   ])('with no label in %s', (rows) => {
     expect(numbers(rows)[0]).toBe('4817');
   });

@@ -2,8 +2,8 @@ import { describe, expect, test } from 'vitest';
 import { readReceipt } from '../src/reader/read-receipt';
 import { printed } from './support/printed-receipt';
 
-const totals = (receipt: string) =>
-  readReceipt(printed(...receipt.split('; '))).totalsCents.map(({ value }) => value);
+const readTotals = (receipt: string) => readReceipt(printed(...receipt.split('; '))).totalsCents;
+const totals = (receipt: string) => readTotals(receipt).map(({ value }) => value);
 
 const BILL = 'Subtotal|44.50; Tax|3.70';
 
@@ -53,6 +53,10 @@ describe('the total is 48.20', () => {
       'the total before an included gratuity',
       'Subtotal|38.00; Tax|3.36; Total|41.36; Gratuity 18%|6.84; Total|48.20',
     ],
+    ['a tip larger than the bill', `${BILL}; Total|48.20; Tip|50.00; Total|98.20`],
+    ['the bill less a dish of tips', `Burger|30.00; Steak Tips|14.50; ${BILL}; Total|48.20`],
+    ['the bill less an untaxed dish of tips', 'Burger|30.00; 1 Tri Tip|18.20; Total|48.20'],
+    ["the bill less the venue's own tip", 'Subtotal|38.00; Tax|3.36; Auto Tip|6.84; Total|48.20'],
     ['a subtotal above it', 'Subtotal|89.00; Discount|-44.50; Tax|3.70; Total|48.20'],
     ["each seat's total", 'Seat 1 Total|20.00; Seat 2 Total|28.20; Total|48.20'],
     ['a phone number and a rate', 'Tel 217.555.0142; Tax 88.25%|3.70; Total|48.20'],
@@ -91,8 +95,21 @@ test('offers the sum as well when it disagrees with the printed total', () => {
 test.each([
   `${BILL}; Tip|9.64; Total|57.84`,
   'Subtotal|44.50; Meals (8.3%)|3.70; Tip|9.64; Total|57.84; Visa 4242|57.84',
+  `${BILL}; Card Tip|5.00; Cash Tip|4.64; Total|57.84`,
+  'Burger|30.00; Beer|18.20; Tip|9.64; Total|57.84',
 ])('takes the tip off the only printed total, and offers both, in %s', (receipt) => {
-  expect(totals(receipt).slice(0, 2)).toEqual([4820, 5784]);
+  expect(readTotals(receipt).slice(0, 2)).toMatchObject([
+    { value: 4820, tipCents: 964 },
+    { value: 5784 },
+  ]);
+});
+
+test('takes off a tip that is larger than the bill', () => {
+  expect(totals('Subtotal|4.00; Tax|0.33; Tip|5.00; Total|9.33')[0]).toBe(433);
+});
+
+test('names no tip where the total is printed without it', () => {
+  expect(readTotals(`${BILL}; Total|48.20; Tip|9.64; Total|57.84`)[0].tipCents).toBeUndefined();
 });
 
 test.each([

@@ -15,15 +15,15 @@ export function rank<Value>(
   repeatBonus: number,
   keyOf: (value: Value) => unknown = (value) => value,
 ): Found<Value>[] {
-  const seen = new Map<unknown, { best: Candidate<Value>; bonus: number }>();
-  for (const candidate of candidates.filter(({ score }) => score > 0)) {
-    const key = keyOf(candidate.value);
-    const earlier = seen.get(key)?.best;
-    const best = earlier && earlier.score >= candidate.score ? earlier : candidate;
-    seen.set(key, { best, bonus: earlier ? repeatBonus : 0 });
+  const seen = new Map<unknown, { found: Found<Value>; score: number; bonus: number }>();
+  for (const { score, ...found } of candidates.filter(({ score }) => score > 0)) {
+    const key = keyOf(found.value);
+    const earlier = seen.get(key);
+    const best = earlier && earlier.score >= score ? earlier : { found, score };
+    seen.set(key, { ...best, bonus: earlier ? repeatBonus : 0 });
   }
   return [...seen.values()]
-    .sort((a, b) => b.best.score + b.bonus - (a.best.score + a.bonus))
+    .sort((a, b) => b.score + b.bonus - (a.score + a.bonus))
     .slice(0, MAX_OFFERED)
-    .map(({ best: { value, line } }) => ({ value, line }));
+    .map(({ found }) => found);
 }

@@ -19,10 +19,15 @@ export interface Found<Value> {
   line: RecognisedLine;
 }
 
+export interface FoundTotal extends Found<number> {
+  /** Set where the line prints more than the value: this tip was taken off. */
+  tipCents?: number;
+}
+
 /** Candidates are ranked best first, three at most. What was not found is empty or null. */
 export interface Reading {
   checkNumbers: Found<string>[];
-  totalsCents: Found<number>[];
+  totalsCents: FoundTotal[];
   date: Found<Day> | null;
 }
 

@@ -4,7 +4,7 @@ import type { Candidate } from '../ranking';
 import { matchesOf } from '../spelling';
 import type { FieldRow } from './fields';
 import { identifierAt, type Identifier } from './identifier';
-import { ENDS_WITH_PERSON, NEXT_FIELD, type NumberLabel } from './labels';
+import { ENDS_WITH_ASIDE, ENDS_WITH_PERSON, NEXT_FIELD, type NumberLabel } from './labels';
 
 const EVIDENCE = {
   /** "Order #A12" is a number, where "Order: A12" may be a table. */
@@ -13,6 +13,7 @@ const EVIDENCE = {
   isAlternative: -0.3,
   isUnderItsLabel: -2,
   isOnAPricedRow: -2,
+  isAnAside: -4,
   /** Card processors' references, and barcodes. */
   isLong: -3,
 };
@@ -52,7 +53,9 @@ export function findLabelled(
     const end = index + whole.length;
     // "Side Order 2 … 3.50".
     const isDish = row.hasAmount && !/[#:]/.test(mark) && !/^\d{4}/.test(row.text.slice(end));
-    if (isDish || ENDS_WITH_PERSON.test(row.text.slice(0, index))) return [];
+    const before = row.text.slice(0, index);
+    if (isDish || ENDS_WITH_PERSON.test(before)) return [];
+    const doubt = ENDS_WITH_ASIDE.test(before) ? EVIDENCE.isAnAside : 0;
 
     const readAt = (source: FieldRow, start: number, evidence: number): Candidate<string>[] => {
       const text = source.text.slice(start);
@@ -62,7 +65,7 @@ export function findLabelled(
       if (!isBeside && identifier.kind !== 'digits') return [];
       const { value, alternative } = identifier;
       const { line } = cellAt(source, start);
-      const score = scoreOf(identifier, label, mark) + evidence;
+      const score = scoreOf(identifier, label, mark) + evidence + doubt;
       const best = { value, line, score };
       if (!alternative) return [best];
       return [best, { value: alternative, line, score: score + EVIDENCE.isAlternative }];

@@ -79,6 +79,9 @@ export const ENDS_WITH_DECOY = pattern(
 /** "Server: Bill" is not a bill. */
 export const ENDS_WITH_PERSON = pattern(`${short(PEOPLE)}[:.]? ?$`);
 
+/** "Your next order", "Moved from check": the number that follows is seldom this check's. */
+export const ENDS_WITH_ASIDE = pattern(`${short('next, to, from, min, minimum, split')}\\.? $`);
+
 /** The next field, where the space before it is lost: "Check:137Table:10". */
 export const NEXT_FIELD = pattern(
   spelled(`${PEOPLE}, ${SEATING}, date, time, dine, station, take, open`),

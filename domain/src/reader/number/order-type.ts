@@ -7,11 +7,12 @@ import { ORDER_TYPE } from './labels';
 
 const [NUMBER, KIND] = ['([a-z]?\\d{2,5})', spelled(ORDER_TYPE)];
 const ROW = pattern(`^#?${NUMBER}[ -]{0,3}${KIND}$`, `^${KIND}[ :-]{0,3}${NUMBER}$`);
-/** Below every label, since "Dine In 12" may be a table. */
-const SCORE = 3.5;
+/** Below every label. "Dine In 12" may be a table, so it also yields to a number near the time. */
+const scoreOf = (value: string) => (value.length > 2 ? 3.5 : 2);
 
 export function findBesideOrderType(row: FieldRow): Candidate<string>[] {
   const match = ROW.exec(row.text);
   const value = match?.[1] ?? match?.[2];
-  return value ? [{ value, line: cellAt(row, row.text.indexOf(value)).line, score: SCORE }] : [];
+  if (!value) return [];
+  return [{ value, line: cellAt(row, row.text.indexOf(value)).line, score: scoreOf(value) }];
 }

@@ -18,7 +18,7 @@ const ADDED_ROLES: Role[] = ['tax', 'charge', 'tip'];
 const signed = ({ cents, isNegative, role }: Entry) =>
   role === 'discount' || (isNegative && role === 'other') ? -cents : cents;
 
-const addUp = (entries: readonly Entry[]) => entries.reduce((sum, e) => sum + signed(e), 0);
+export const addUp = (entries: readonly Entry[]) => entries.reduce((sum, e) => sum + signed(e), 0);
 
 /** All of them, or all but one: "Total tax" repeats the taxes, and a discount may be a mere note. */
 function extrasWorth(difference: number, between: Entry[]): Entry[] | undefined {
@@ -31,7 +31,9 @@ function extrasWorth(difference: number, between: Entry[]): Entry[] | undefined 
 }
 
 function looksLikeExtras(base: Entry, extras: Entry[]): boolean {
-  if (extras.some((extra) => extra.role === 'change' || signed(extra) >= base.cents)) return false;
+  // Only a tip can be larger than the bill.
+  const isTooLarge = (extra: Entry) => extra.role !== 'tip' && signed(extra) >= base.cents;
+  if (extras.some((extra) => extra.role === 'change' || isTooLarge(extra))) return false;
   if (base.role === 'subtotal' || extras.some(({ role }) => ADDED_ROLES.includes(role)))
     return true;
   return Math.abs(addUp(extras)) <= base.cents * MAX_EXTRAS_SHARE;

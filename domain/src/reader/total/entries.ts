@@ -1,6 +1,7 @@
 // The receipt's amounts from top to bottom, each with what its label says it is.
 import { amountsIn, amountWithoutPoint, type Amount } from '../amounts';
 import { cellAt, type Row } from '../layout/rows';
+import { pattern, spelled } from '../spelling';
 import type { RecognisedLine } from '../types';
 import { roleOf, type Role } from './roles';
 import { findTipTableRows } from './tip-table';
@@ -9,11 +10,14 @@ export interface Entry {
   cents: number;
   isNegative: boolean;
   hasDollarSign: boolean;
+  label: string;
   role: Role;
   line: RecognisedLine;
 }
 
 const PROMISES_AN_AMOUNT: Role[] = ['subtotal', 'tax', 'total', 'due'];
+const FOLLOWS_THE_DISHES: Role[] = [...PROMISES_AN_AMOUNT, 'payment'];
+const STARTS_WITH_TIP = pattern(`^\\W*${spelled('tip')}`);
 const COUNTS_SOMETHING = /item|count|qty|id|no\b/i;
 
 function amountsOf(row: Row): Amount[] {
@@ -29,8 +33,19 @@ function entriesOf(row: Row): Entry[] {
   return amountsOf(row).map(({ cents, isNegative, start }, index, amounts) => {
     const label = row.text.slice(amounts[index - 1]?.end ?? 0, start);
     const hasDollarSign = /\$ ?$/.test(label);
-    return { cents, isNegative, hasDollarSign, role: roleOf(label), line: cellAt(row, start).line };
+    const { line } = cellAt(row, start);
+    return { cents, isNegative, hasDollarSign, label, role: roleOf(label), line };
   });
+}
+
+/** "Steak Tips" is a dish: until the bill is summed up, a tip's label has no other word before it. */
+function unmarkDishes(entries: Entry[]): Entry[] {
+  const summedAt = entries.findIndex(({ role }) => FOLLOWS_THE_DISHES.includes(role));
+  return entries.map((entry, at) =>
+    at < summedAt && entry.role === 'tip' && !STARTS_WITH_TIP.test(entry.label)
+      ? { ...entry, role: 'other' }
+      : entry,
+  );
 }
 
 /** A gratuity that follows the payment was the guest's choice, whatever it is called. */
@@ -76,5 +91,5 @@ export function listEntries(rows: readonly Row[]): Entry[] {
   const tipTable = findTipTableRows(rows);
   const entries = withStrayLabels(rows.filter((row) => !tipTable.has(row)));
   const charged = entries.filter(({ role }) => role !== 'suggestion');
-  return markCashEnding(markLateTips(charged), rows);
+  return markCashEnding(markLateTips(unmarkDishes(charged)), rows);
 }

@@ -2,8 +2,9 @@
 import { MAX_TOTAL_CENTS } from '../../matching';
 import type { Row } from '../layout/rows';
 import { rank, type Candidate } from '../ranking';
-import type { Found } from '../types';
+import type { FoundTotal } from '../types';
 import {
+  addUp,
   findCashPayments,
   findSums,
   impliedTotal,
@@ -89,20 +90,21 @@ function weighEvidence(entries: readonly Entry[], sums: Sum[]): (cents: number) 
 }
 
 /** A paid receipt may list the tip with the tax, and print only the total that includes both. */
-function lessTheirTips(candidates: Candidate<number>[], sums: Sum[]): Candidate<number>[] {
+function lessTheirTips(candidates: Candidate<number>[], sums: Sum[]) {
   const tips = new Map(
     sums.flatMap(({ extras, result }) => {
-      const tip = extras.find(({ role, cents }) => role === 'tip' && cents > 0);
-      return tip ? [[result.cents, tip.cents] as const] : [];
+      const tipCents = addUp(extras.filter(({ role }) => role === 'tip'));
+      return tipCents ? [[result.cents, tipCents] as const] : [];
     }),
   );
   return candidates.flatMap(({ value, line, score }) => {
-    const tip = tips.get(value);
-    return tip ? [{ value: value - tip, line, score: score + EVIDENCE.isWithoutItsTip }] : [];
+    const tipCents = tips.get(value);
+    if (!tipCents) return [];
+    return [{ value: value - tipCents, line, tipCents, score: score + EVIDENCE.isWithoutItsTip }];
   });
 }
 
-export function findTotals(rows: readonly Row[]): Found<number>[] {
+export function findTotals(rows: readonly Row[]): FoundTotal[] {
   const entries = repairDollarSigns(listEntries(rows)).filter((e) => e.cents <= MAX_TOTAL_CENTS);
   const sums = findSums(entries);
   const evidenceFor = weighEvidence(entries, sums);

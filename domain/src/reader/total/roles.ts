@@ -54,6 +54,7 @@ const ROLES: [Role, RegExp][] = [
     'charge',
     pattern(
       spelled('gratuit, service, surcharge, svc, srv ch, serv ch, delivery ch, auto grat'),
+      spelled('auto tip, automatic tip, included tip, tip included, party tip'),
       word('grat, fee, fees'),
       `%${NEAR}${TIP}`,
       `${TIP}${NEAR}%`,
