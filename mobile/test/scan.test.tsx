@@ -159,6 +159,16 @@ test('a sideways photo is turned, and a runner-up total is one tap away', async 
   expect(screen.getByLabelText('Total')).toHaveDisplayValue(amount);
 });
 
+test('a tip that was taken off the printed total is explained', async () => {
+  const paid = printed('Check 77', 'Subtotal|37.00', 'Tax|3.00', 'Tip|8.00', 'Total|48.00');
+  camera.sees = { width: 3000, height: 4000, linesAt: { 0: paid } };
+  await launchApp(await venue.member());
+  await photograph();
+
+  expect(screen.getByLabelText('Total')).toHaveDisplayValue('40.00');
+  expect(screen.getByText('$48.00 less the $8.00 tip is $40.00.')).toBeVisible();
+});
+
 test('what is not on the photo is left empty, and the date is not taken to be today', async () => {
   camera.sees = { width: 3000, height: 4000, linesAt: { 0: printed('Tax|3.00', 'Total|40.00') } };
   await launchApp(await venue.member());

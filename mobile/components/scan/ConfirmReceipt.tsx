@@ -23,7 +23,7 @@ import { useIsOnline } from '@/hooks/useIsOnline';
 import { submitWith, useSchemaForm } from '@/hooks/useSchemaForm';
 import type { Scan } from '@/services/receipt-scan';
 import { OutlinedPhoto } from './OutlinedPhoto';
-import { ScanNotice } from './ScanNotice';
+import { ScanNotice, TipNotice } from './ScanNotice';
 
 /** The lines that were read, or those among them that still give the form's values. */
 function linesOf(reading: Reading | undefined, chosen?: unknown[]) {
@@ -111,6 +111,7 @@ export function ConfirmReceipt(props: ConfirmReceiptProps) {
         />
       )}
       <ScanNotice problem={problem} visitDate={values.visitDate ?? ''} />
+      <TipNotice total={reading?.totalsCents[0]} />
       <Card className="gap-4">
         <ClaimFields form={form} reading={reading} focusesEmpty onSubmit={submit} />
       </Card>

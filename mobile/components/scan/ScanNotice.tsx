@@ -1,6 +1,8 @@
 import { formatDayWithYear, type Day } from '@loyalty/domain/calendar';
 import { isPastClaiming } from '@loyalty/domain/claim-form';
 import { CLAIM_WINDOW_DAYS } from '@loyalty/domain/matching';
+import { formatCents } from '@loyalty/domain/money';
+import type { FoundTotal } from '@loyalty/domain/reader/types';
 import { Notice } from '@/components/shared/Notice';
 import { useVenueClock } from '@/hooks/useClock';
 import type { Scan } from '@/services/receipt-scan';
@@ -30,6 +32,18 @@ export function ScanNotice({ problem, visitDate }: Pick<Scan, 'problem'> & { vis
       tone="warning"
       title={`This receipt is dated ${formatDayWithYear(visitDate)}`}
       message={`That is more than ${CLAIM_WINDOW_DAYS} days ago, too old to claim. If we misread it, choose the right day below.`}
+    />
+  );
+}
+
+/** Without this, a total that differs from the outlined one looks like a misreading. */
+export function TipNotice({ total }: { total?: FoundTotal }) {
+  if (!total?.tipCents) return null;
+  const { value, tipCents } = total;
+  return (
+    <Notice
+      title="Tips don’t earn points"
+      message={`${formatCents(value + tipCents)} less the ${formatCents(tipCents)} tip is ${formatCents(value)}.`}
     />
   );
 }
