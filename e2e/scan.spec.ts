@@ -133,6 +133,22 @@ test('a chosen photo is turned upright, and a blank or old one says so', async (
   await screenshot(page, 'scan-blank');
 });
 
+test('a download that fails while the member aims is made again at the shutter', async ({
+  venue,
+  open,
+  newPhone,
+  context,
+}) => {
+  await camera.show(await printOnRegister(await openRegister(await newPhone()), '88', '48.20'));
+  await context.route('**/vendor/text-detector.onnx', (route) => route.abort(), { times: 1 });
+  const failing = context.waitForEvent('requestfailed', READING);
+  const page = await open(await venue.member(), '/scan');
+  await failing;
+
+  await button(page, 'Take photo').click();
+  await expect(field(page, 'Total')).toHaveValue('48.20', READING);
+});
+
 test('a scan outlasts a dropped connection and a reload, and waits for the member', async ({
   venue,
   open,

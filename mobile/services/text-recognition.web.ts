@@ -11,15 +11,19 @@ export function warmUpRecognition(): void {
   engine ??= startEngine();
 }
 
-export async function recogniseLines(uri: string): Promise<RecognisedLine[]> {
-  const { ask, stop } = (engine ??= startEngine());
-  const photo = await (await fetch(uri)).blob();
+async function askEngine(photo: Blob): Promise<RecognisedLine[]> {
+  const asked = (engine ??= startEngine());
   try {
-    return await ask(photo);
+    return await asked.ask(photo);
   } catch (error) {
-    // A download that failed offline is tried afresh by the next scan.
-    stop();
-    engine = undefined;
+    asked.stop();
+    if (engine === asked) engine = undefined;
     throw error;
   }
+}
+
+export async function recogniseLines(uri: string): Promise<RecognisedLine[]> {
+  const photo = await (await fetch(uri)).blob();
+  // A download may have failed while the member aimed, so a new engine gets one try.
+  return askEngine(photo).catch(() => askEngine(photo));
 }

@@ -4,8 +4,9 @@ type Reply<Answer> = { answer: Answer } | { error: string };
 /** `setup` is the worker's first message, and what it loads its engine from. */
 export function startWorker<Setup, Question, Answer>(url: string | URL, setup: Setup) {
   const worker = new Worker(url, { type: 'module' });
-  const crashed = new Promise<Reply<Answer>>((resolve) => {
-    worker.onerror = () => resolve({ error: 'The worker stopped.' });
+  const stopping = new AbortController();
+  const stopped = new Promise<Reply<Answer>>((resolve) => {
+    worker.onerror = stopping.signal.onabort = () => resolve({ error: 'The worker stopped.' });
   });
   worker.postMessage(setup);
 
@@ -15,12 +16,18 @@ export function startWorker<Setup, Question, Answer>(url: string | URL, setup: S
       port1.onmessage = ({ data }) => resolve(data);
     });
     worker.postMessage(question, [port2]);
-    const reply = await Promise.race([replied, crashed]);
+    const reply = await Promise.race([replied, stopped]);
     port1.close();
     if ('error' in reply) throw new Error(reply.error);
     return reply.answer;
   }
-  return { ask, stop: () => worker.terminate() };
+
+  /** Fails the questions that are still open, which would otherwise wait for ever. */
+  function stop() {
+    worker.terminate();
+    stopping.abort();
+  }
+  return { ask, stop };
 }
 
 /** The worker's side. Questions are taken in turn, since a model runs one input at a time. */
