@@ -1,4 +1,4 @@
-/** A pure function that keeps its answers, and forgets them all when it has `limit` of them. */
+/** A function that keeps its answers, and forgets them all when it has `limit` of them. */
 export function remembering<Key, Value>(limit: number, compute: (key: Key) => Value) {
   const answers = new Map<Key, Value>();
   return (key: Key): Value => {

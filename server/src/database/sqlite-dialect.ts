@@ -8,6 +8,7 @@ import {
   type LimitNode,
   type QueryResult,
 } from 'kysely';
+import { remembering } from '../remembering';
 import { buildSql } from './build-sql';
 import type { Sql, Statement } from './types';
 
@@ -30,18 +31,8 @@ class LiteralLimitCompiler extends SqliteQueryCompiler {
 }
 
 /** Prepares each statement once. */
-export function statementCache(sqlite: Sqlite.Database): (text: string) => Sqlite.Statement {
-  const statements = new Map<string, Sqlite.Statement>();
-  return (text) => {
-    let statement = statements.get(text);
-    if (!statement) {
-      if (statements.size >= MAX_CACHED_STATEMENTS) statements.clear();
-      statement = sqlite.prepare(text);
-      statements.set(text, statement);
-    }
-    return statement;
-  };
-}
+export const statementCache = (sqlite: Sqlite.Database) =>
+  remembering(MAX_CACHED_STATEMENTS, (text: string): Sqlite.Statement => sqlite.prepare(text));
 
 const dialect = {
   createAdapter: () => new TransactionalDdlAdapter(),
